@@ -1,0 +1,10 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Kylver',
+  slug: 'kylver',
+  scheme: 'kylver',
+  userInterfaceStyle: 'automatic',
+};
+
+export default config;

@@ -1,0 +1,45 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /[’‘ʼ`´]/g;
+const DOUBLE_QUOTES = /[“”]/g;
+const NON_DECOMPOSABLE_LETTERS = /[œæßþðø]/g;
+
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  þ: 'th',
+  ð: 'd',
+  ø: 'o',
+};
+
+/** Returns the length that every input limit applies to. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Removes U+0000, at which expo-sqlite on iOS truncates a string. */
+export function stripNullCharacters(text: string): string {
+  return text.replaceAll('\0', '');
+}
+
+/** Returns null when `text` is empty or only whitespace, and otherwise `text` unchanged. */
+export function toOptionalText(text: string): string | null {
+  return text.trim() === '' ? null : text;
+}
+
+/** Removes differences of case, accents, ligatures and the kind of apostrophe or quote. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .replace(APOSTROPHES, "'")
+    .replace(DOUBLE_QUOTES, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(NON_DECOMPOSABLE_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/** Splits `query` at whitespace into distinct normalized terms. */
+export function parseSearchTerms(query: string): string[] {
+  const terms = normalizeForSearch(stripNullCharacters(query)).split(/\s+/);
+  return [...new Set(terms)].filter((term) => term !== '');
+}
