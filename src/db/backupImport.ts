@@ -18,24 +18,11 @@ import {
   buildRuneNoteRow,
   buildTagRows,
 } from './backupRows';
-import { saveDailyNote } from './dailyRuneRepository';
 import { insertRows } from './insertRows';
 import type { SqlExecutor } from './sqlExecutor';
 import { buildStoneRows } from './stoneRows';
 
 const READINGS_PER_BATCH = 500;
-
-const EMPTY_JOURNAL_DATA: Required<JournalData> = {
-  readings: [],
-  followUps: [],
-  reviewItems: [],
-  practiceProgress: [],
-  comparisons: [],
-  activity: [],
-  dailyRunes: [],
-  runeNotes: [],
-  reviewSessions: [],
-};
 
 /** Receives the fraction of the readings that is inserted, above 0 and up to 1. */
 type ProgressListener = (fraction: number) => void;
@@ -62,12 +49,6 @@ export async function importBackup(
     reversalsEnabled: settings.reversalsEnabled ?? storedSettings.reversalsEnabled,
     hapticsEnabled: settings.hapticsEnabled ?? storedSettings.hapticsEnabled,
   });
-}
-
-/** Deletes all `JournalData` but the rune of `today`, which loses its note. Call it in a transaction. */
-export async function eraseJournalData(executor: SqlExecutor, today: LocalDate): Promise<void> {
-  await replaceJournalData(executor, EMPTY_JOURNAL_DATA, today);
-  await saveDailyNote(executor, { localDate: today, note: null });
 }
 
 /**

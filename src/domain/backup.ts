@@ -26,6 +26,20 @@ export type JournalData = {
   reviewSessions?: ReviewSession[];
 };
 
+export type CollectionName = keyof JournalData;
+
+export const EMPTY_JOURNAL_DATA: Required<JournalData> = {
+  readings: [],
+  followUps: [],
+  reviewItems: [],
+  practiceProgress: [],
+  comparisons: [],
+  activity: [],
+  dailyRunes: [],
+  runeNotes: [],
+  reviewSessions: [],
+};
+
 type OptionalSettingName = 'reversalsEnabled' | 'hapticsEnabled';
 
 /** An import leaves an absent setting unchanged. */
@@ -37,3 +51,24 @@ export type Backup = JournalData & {
   exportedAt: Timestamp;
   settings: BackupSettings;
 };
+
+/** The counts that the user compares before an import. `readingCount` excludes the draft. */
+export type JournalCounts = {
+  readingCount: number;
+  followUpCount: number;
+  comparisonCount: number;
+  reviewItemCount: number;
+};
+
+export function isCollectionName(value: unknown): value is CollectionName {
+  return Object.keys(EMPTY_JOURNAL_DATA).some((collectionName) => collectionName === value);
+}
+
+export function countJournalRecords(data: JournalData): JournalCounts {
+  return {
+    readingCount: data.readings.filter((reading) => reading.status === 'saved').length,
+    followUpCount: data.followUps.length,
+    comparisonCount: data.comparisons.length,
+    reviewItemCount: data.reviewItems.length,
+  };
+}
