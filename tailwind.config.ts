@@ -9,6 +9,7 @@ const config: Config = {
   content: { relative: true, files: ['./src/**/*.tsx'] },
   // NativeWind's `colorScheme.set` requires the class strategy.
   darkMode: 'class',
+  corePlugins: { preflight: false },
   presets: [require('nativewind/preset')],
   theme: {
     colors: {

@@ -1,5 +1,5 @@
-import { getOrientation, RUNE_IDS, type OrientedRune, type RuneId } from '@/domain/rune';
 import type { LocalizedText } from '@/domain/language';
+import { getOrientation, RUNE_IDS, type OrientedRune, type RuneId } from '@/domain/rune';
 
 import { RUNE_FILES } from './runes';
 import { runeSchema, type Rune } from './schemas';

@@ -118,15 +118,28 @@ export async function setPhysicalReadingDate(
   await recordReadingEdit(executor, readingId, context);
 }
 
-export function countComparisonsOfReading(
+export type ReadingDependents = {
+  followUpCount: number;
+  comparisonCount: number;
+};
+
+/** Counts the user's records that `deleteReading` also deletes. */
+export async function countReadingDependents(
   executor: SqlExecutor,
   readingId: string,
-): Promise<number> {
-  return selectCount(
-    executor,
-    'SELECT count(*) AS count FROM comparisons WHERE reading_a_id = ?1 OR reading_b_id = ?1',
-    [readingId],
-  );
+): Promise<ReadingDependents> {
+  return {
+    followUpCount: await selectCount(
+      executor,
+      'SELECT count(*) AS count FROM follow_ups WHERE reading_id = ?',
+      [readingId],
+    ),
+    comparisonCount: await selectCount(
+      executor,
+      'SELECT count(*) AS count FROM comparisons WHERE reading_a_id = ?1 OR reading_b_id = ?1',
+      [readingId],
+    ),
+  };
 }
 
 /** The schema cascades to the stones, tags, follow-ups, comparisons and events of the reading. */

@@ -63,6 +63,11 @@ export function addToLocalDate(localDate: LocalDate, duration: CalendarDuration)
   return lightFormat(add(parseISO(localDate), duration), 'yyyy-MM-dd');
 }
 
+/** Returns the range of `dayCount` days that ends on `endDate`. */
+export function getTrailingDateRange(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addToLocalDate(endDate, { days: 1 - dayCount }), endDate };
+}
+
 /** Returns `endDate` minus `startDate`, in calendar days. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));

@@ -1,8 +1,11 @@
 import type { DateRange, LocalDate, Timestamp } from './localDate';
 import type { OrientedRune, RuneId } from './rune';
 import type { SpreadId } from './spread';
+import type { WriteContext } from './writeContext';
 
 export const MAX_QUESTION_LENGTH = 500;
+
+const LONG_QUESTION_LENGTH = 120;
 
 export const CAST_MODES = ['digital', 'physical'] as const;
 
@@ -70,4 +73,19 @@ export function isRevisitDue(reading: Reading, today: LocalDate): boolean {
 
 export function findStone(stones: readonly Stone[], positionIndex: number): Stone | undefined {
   return stones.find((stone) => stone.positionIndex === positionIndex);
+}
+
+/** Returns true when `question` is too long to set in a heading size. */
+export function isLongQuestion(question: string): boolean {
+  return question.length > LONG_QUESTION_LENGTH;
+}
+
+export function createFollowUp(readingId: string, context: WriteContext): FollowUp {
+  return {
+    id: context.createId(),
+    readingId,
+    createdAt: context.timestamp,
+    localDate: context.localDate,
+    text: '',
+  };
 }

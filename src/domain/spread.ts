@@ -60,3 +60,14 @@ export function getPosition(spread: Spread, positionIndex: number): SpreadPositi
   }
   return position;
 }
+
+/** Up to this many stones are drawn with their labels. Larger spreads are drawn with numbers. */
+export const MAX_LABELED_POSITION_COUNT = 3;
+
+/** Returns the bounding box of the positions, in cells. The counts can be fractional. */
+export function getSpreadSize({ positions }: Spread): { columnCount: number; rowCount: number } {
+  return {
+    columnCount: Math.max(...positions.map(({ x }) => x)) + 1,
+    rowCount: Math.max(...positions.map(({ y }) => y)) + 1,
+  };
+}

@@ -1,7 +1,9 @@
-import { countCodePoints, stripNullCharacters } from './text';
+import { countCodePoints, normalizeForSearch, stripNullCharacters } from './text';
 
 export const MAX_TAG_LENGTH = 30;
 export const MAX_TAGS_PER_READING = 10;
+
+const MAX_SUGGESTION_COUNT = 6;
 
 export type TagUsage = {
   label: string;
@@ -21,18 +23,33 @@ export function getTagKey(label: string): string {
   return normalizeTagLabel(label).toLowerCase();
 }
 
+/** Returns the number of code points of `input` above `MAX_TAG_LENGTH`, or 0. */
+export function countExcessTagLength(input: string): number {
+  return Math.max(0, countCodePoints(normalizeTagLabel(input)) - MAX_TAG_LENGTH);
+}
+
 export function validateTagLabel(input: string): TagLabelError | null {
-  const length = countCodePoints(normalizeTagLabel(input));
-  if (length === 0) return 'empty';
-  if (length > MAX_TAG_LENGTH) return 'tooLong';
-  return null;
+  if (normalizeTagLabel(input) === '') return 'empty';
+  return countExcessTagLength(input) > 0 ? 'tooLong' : null;
 }
 
 /** Returns why `input` cannot be added to a reading that has `existingTags`, or null. */
 export function validateNewTag(input: string, existingTags: readonly string[]): NewTagError | null {
-  const labelError = validateTagLabel(input);
-  if (labelError !== null) return labelError;
   if (existingTags.map(getTagKey).includes(getTagKey(input))) return 'duplicate';
   if (existingTags.length >= MAX_TAGS_PER_READING) return 'tooMany';
-  return null;
+  return validateTagLabel(input);
+}
+
+/** Returns the labels in `journalTags` that contain `input` and can join `existingTags`. */
+export function suggestTags(
+  input: string,
+  journalTags: readonly TagUsage[],
+  existingTags: readonly string[],
+): string[] {
+  const searchText = normalizeForSearch(input.trim());
+  return journalTags
+    .map(({ label }) => label)
+    .filter((label) => normalizeForSearch(label).includes(searchText))
+    .filter((label) => validateNewTag(label, existingTags) === null)
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

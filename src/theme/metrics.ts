@@ -6,10 +6,10 @@ export const FONT_FAMILIES = {
   sansSemiBold: 'Inter_600SemiBold',
 } as const;
 
+export const MIN_TARGET_SIZE = 44;
 export const GUTTER = 16;
 export const MAX_CONTENT_WIDTH = 680;
 
 export const ENTER_DURATION_MS = 300;
-export const EXIT_DURATION_MS = 250;
 export const STONE_REVEAL_DURATION_MS = 560;
 export const PRESSED_SCALE = 0.97;

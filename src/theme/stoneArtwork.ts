@@ -19,6 +19,21 @@ export const STONE_COLORS = {
   glyphHighlight: '#fffaf0',
 };
 
+export const STONE_SHADOW = { transform: 'translate(1 8)', opacity: 0.16 };
+
+export const STONE_EDGE_TRANSFORM = 'translate(0 4)';
+
+export const STONE_FACE_GRADIENT = {
+  cx: '36%',
+  cy: '26%',
+  r: '85%',
+  stops: [
+    { offset: 0, color: STONE_COLORS.faceHighlight },
+    { offset: 0.6, color: STONE_COLORS.face },
+    { offset: 1, color: STONE_COLORS.faceShade },
+  ],
+};
+
 export const DEFAULT_STONE_OUTLINE =
   'M50 3C76 2 94 22 96 56C98 92 80 116 50 117C20 118 3 96 4 60C5 24 22 4 50 3Z';
 

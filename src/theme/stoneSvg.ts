@@ -6,7 +6,10 @@ import {
   STONE_BOX,
   STONE_CENTER,
   STONE_COLORS,
+  STONE_EDGE_TRANSFORM,
+  STONE_FACE_GRADIENT,
   STONE_GLYPH,
+  STONE_SHADOW,
 } from './stoneArtwork';
 
 type GlyphStyle = {
@@ -29,16 +32,15 @@ export function buildStoneSvg(rune: OrientedRune, glyphMetrics = STONE_GLYPH): s
     offsetY: highlightOffset,
   };
   const outline = getStoneOutline(rune.runeId);
+  const { cx, cy, r, stops } = STONE_FACE_GRADIENT;
   const gradientId = `stone-face-${rune.runeId}`;
 
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${STONE_BOX.width} ${STONE_BOX.height}">
-    <radialGradient id="${gradientId}" cx="36%" cy="26%" r="85%">
-      <stop offset="0" stop-color="${STONE_COLORS.faceHighlight}"/>
-      <stop offset="0.6" stop-color="${STONE_COLORS.face}"/>
-      <stop offset="1" stop-color="${STONE_COLORS.faceShade}"/>
+    <radialGradient id="${gradientId}" cx="${cx}" cy="${cy}" r="${r}">
+      ${stops.map(({ offset, color }) => `<stop offset="${offset}" stop-color="${color}"/>`).join('')}
     </radialGradient>
-    <path d="${outline}" transform="translate(1 8)" fill="${STONE_COLORS.shadow}" fill-opacity="0.16"/>
-    <path d="${outline}" transform="translate(0 4)" fill="${STONE_COLORS.edge}"/>
+    <path d="${outline}" transform="${STONE_SHADOW.transform}" fill="${STONE_COLORS.shadow}" fill-opacity="${STONE_SHADOW.opacity}"/>
+    <path d="${outline}" transform="${STONE_EDGE_TRANSFORM}" fill="${STONE_COLORS.edge}"/>
     <path d="${outline}" fill="url(#${gradientId})"/>
     ${buildGlyphElement(rune, highlightStyle)}
     ${buildGlyphElement(rune, glyphStyle)}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+/** Goes to the previous screen, or to Today when a link opened the current one. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Closes every screen above the tabs and selects the tab at `path`. */
+export function goToTab(path: '/' | '/library' | '/cast' | '/journal' | '/more'): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+/** An imported reading can have any string as `readingId`, so it is encoded. */
+export function getReadingPath(readingId: string): string {
+  return `/readings/${encodeURIComponent(readingId)}`;
+}
+
+export function openReading(readingId: string): void {
+  router.navigate(getReadingPath(readingId));
+}

@@ -1,0 +1,90 @@
+export const cast = {
+  start: 'Start a cast',
+  remainingDraws: '{{remainingCount}} of {{limit}} left today',
+  changeMode: 'Cast another way',
+  showResults: 'Read the stones',
+  spreads: {
+    overline: 'A new cast',
+    drawsOverline: 'Digital draws · {{remainingDraws}}',
+    title: 'Choose a',
+    emphasis: 'spread.',
+    premium: 'With Premium',
+    modernNote:
+      'Spreads are a contemporary method for thinking something over. No historical source describes them.',
+  },
+  unfinished: {
+    title: 'Unfinished cast',
+    progress_one: '{{count}} of {{positionCount}} drawn',
+    progress_other: '{{count}} of {{positionCount}} drawn',
+    resume: 'Resume',
+  },
+  conflict: {
+    title: 'You have an unfinished cast',
+    message: 'Starting a new one discards its question and its stones.',
+    resume: 'Resume it',
+    discard: 'Discard and start anew',
+  },
+  discard: {
+    button: 'Discard this cast',
+    title: 'Discard this cast?',
+    message: 'Its question and its stones will not be kept.',
+    confirm: 'Discard',
+  },
+  noDraft: { title: 'No cast in progress', message: 'Choose a spread to begin one.' },
+  question: {
+    title: 'What is on your mind?',
+    label: 'Your question',
+    placeholder: 'A question or a subject, if you have one…',
+    hint: 'It stays on this phone, and has no effect on the stones or their texts.',
+    skip: 'Continue without a question',
+    examplesTitle: 'Or begin with one of these',
+    examples: {
+      attention: 'What needs my attention today?',
+      overlooking: 'What am I overlooking?',
+      nextStep: 'What would a good next step be?',
+    },
+  },
+  mode: {
+    title: 'How will you cast?',
+    backToQuestion: 'Back to the question',
+    unlimited: 'Unlimited',
+    digital: {
+      title: 'Digital draw',
+      description: 'Turn over stones drawn at random on your phone.',
+    },
+    physical: {
+      title: 'Physical stones',
+      description: 'Cast your own set, then enter what you drew.',
+    },
+  },
+  limit: {
+    title: 'No digital draws left today',
+    message:
+      'The free plan has {{limit}} a day, and they return at midnight. You can still cast your own stones, or draw without a limit with Premium.',
+  },
+  draw: {
+    button: 'Draw the {{stoneOrdinal}} stone',
+    ordinals: [
+      'first',
+      'second',
+      'third',
+      'fourth',
+      'fifth',
+      'sixth',
+      'seventh',
+      'eighth',
+      'ninth',
+    ],
+    complete: 'Your cast is complete. Take a moment with it before you read.',
+  },
+  physical: {
+    prompt: '{{label}}: which stone?',
+    orientation: 'Orientation',
+    next: 'Next stone',
+    duplicate: 'That stone is already in this cast.',
+    swapMessage: '{{firstName}} and {{secondName}} can change places.',
+    swap: 'Swap them',
+    correct: 'Correct the stones',
+  },
+  results: { save: 'Save to journal', saved: 'Saved to your journal.' },
+};

@@ -1,0 +1,41 @@
+export const library = {
+  overline: 'The Elder Futhark',
+  title: 'Library',
+  search: 'Search by name or theme',
+  aettRanges: { aett1: 'Runes 1–8', aett2: 'Runes 9–16', aett3: 'Runes 17–24' },
+  noMatch: {
+    title: 'No rune matches',
+    message: 'Try another spelling, or a theme such as “journey”.',
+    action: 'Show all runes',
+  },
+  about: {
+    title: 'About the runes',
+    summary: 'What is history, and what is modern',
+    sources: 'Sources',
+  },
+  rune: {
+    order: '{{order}} of 24',
+    sound: 'Sound: {{sound}}',
+    previous: 'Previous rune: {{name}}',
+    next: 'Next rune: {{name}}',
+    nameMeaning: '{{name}}: {{meaning}}',
+    certainties: {
+      secure: 'Reconstructed name. Its meaning is well established.',
+      probable: 'Reconstructed name. Its meaning is probable.',
+      disputed: 'Reconstructed name. Its meaning is disputed.',
+      unknown: 'Conventional name. The original meaning is unknown.',
+    },
+    sources: 'Recorded names and rune poems',
+    nameSources: { oldEnglish: 'Old English', oldNorse: 'Old Norse', gothic: 'Gothic' },
+    transliteration: 'Transliteration',
+    poems: {
+      oldEnglish: 'Old English poem',
+      norwegian: 'Norwegian poem',
+      icelandic: 'Icelandic poem',
+    },
+    misuse: 'A note on misuse',
+    exercises: 'Exercises',
+    exercisesDetail: 'Modern practice · 10 minutes',
+    notePlaceholder: 'What does {{name}} mean to you? Your words will appear whenever you cast it.',
+  },
+};

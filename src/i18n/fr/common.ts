@@ -1,0 +1,51 @@
+import type { common as englishMessages } from '../en/common';
+
+export const common: typeof englishMessages = {
+  appName: 'Kylver',
+  appSubtitle: 'Journal de runes',
+  add: 'Ajouter',
+  back: 'Retour',
+  cancel: 'Annuler',
+  clearSearch: 'Effacer la recherche',
+  close: 'Fermer',
+  continue: 'Continuer',
+  delete: 'Supprimer',
+  dismiss: 'Masquer',
+  done: 'Terminé',
+  goToToday: 'Voir la rune du jour',
+  irreversible: 'Cette action est définitive.',
+  loading: 'Chargement',
+  locked: 'réservé à Premium',
+  notNow: 'Plus tard',
+  retry: 'Réessayer',
+  saved: 'Enregistré',
+  saving: 'Enregistrement…',
+  saveFailed: 'L’enregistrement a échoué. Votre téléphone manque peut-être d’espace.',
+  seePlans: 'Voir les formules',
+  showMore: 'Afficher la suite',
+  stepProgress: 'Étape {{stepNumber}} sur {{stepCount}}',
+  textSaveFailed: 'Votre texte n’est pas encore enregistré.',
+  tooLong_one: '{{count}} caractère de trop. Raccourcissez le texte pour l’enregistrer.',
+  tooLong_other: '{{count}} caractères de trop. Raccourcissez le texte pour l’enregistrer.',
+  origins: {
+    historical: 'Contexte historique',
+    modern: 'Réflexion moderne',
+    personal: 'Mon interprétation',
+  },
+  leave: {
+    title: 'Quitter sans enregistrer ?',
+    tooLong:
+      'Votre texte dépasse la limite : vos dernières modifications ne sont pas enregistrées.',
+    saveFailed: 'Vos dernières modifications n’ont pas pu être enregistrées.',
+    stay: 'Rester',
+    confirm: 'Quitter',
+  },
+  loadFailed: {
+    title: 'Le chargement a échoué',
+    message: 'Rien n’a changé dans votre journal. Réessayez dans un instant.',
+  },
+  notFound: {
+    title: 'Cette page est introuvable',
+    message: 'Le lien n’est peut-être plus valable, ou son contenu a été supprimé.',
+  },
+};

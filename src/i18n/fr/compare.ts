@@ -1,0 +1,3 @@
+import type { compare as englishMessages } from '../en/compare';
+
+export const compare: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { history as englishMessages } from '../en/history';
+
+export const history: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { insights as englishMessages } from '../en/insights';
+
+export const insights: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { practice as englishMessages } from '../en/practice';
+
+export const practice: typeof englishMessages = {};

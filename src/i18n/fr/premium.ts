@@ -1,0 +1,3 @@
+import type { premium as englishMessages } from '../en/premium';
+
+export const premium: typeof englishMessages = {};

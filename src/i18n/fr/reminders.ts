@@ -1,0 +1,3 @@
+import type { reminders as englishMessages } from '../en/reminders';
+
+export const reminders: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { review as englishMessages } from '../en/review';
+
+export const review: typeof englishMessages = {};

@@ -1,0 +1,3 @@
+import type { tags as englishMessages } from '../en/tags';
+
+export const tags: typeof englishMessages = {};
