@@ -1,0 +1,1 @@
+export { SpreadListScreen as default } from '@/features/cast/SpreadListScreen';

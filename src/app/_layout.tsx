@@ -1,0 +1,4 @@
+export {
+  RootLayout as default,
+  rootRouteSettings as unstable_settings,
+} from '@/features/startup/RootLayout';

@@ -1,0 +1,1 @@
+export { AboutRunesScreen as default } from '@/features/library/AboutRunesScreen';

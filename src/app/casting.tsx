@@ -1,0 +1,1 @@
+export { CastFlowScreen as default } from '@/features/cast/CastFlowScreen';

@@ -1,0 +1,1 @@
+export { ReadingDetailScreen as default } from '@/features/journal/reading/ReadingDetailScreen';

@@ -1,0 +1,1 @@
+export { CorrectStonesScreen as default } from '@/features/journal/reading/CorrectStonesScreen';

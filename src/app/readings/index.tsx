@@ -1,0 +1,1 @@
+export { FilteredJournalScreen as default } from '@/features/journal/list/FilteredJournalScreen';

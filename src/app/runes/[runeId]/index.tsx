@@ -1,0 +1,1 @@
+export { RuneDetailScreen as default } from '@/features/library/RuneDetailScreen';

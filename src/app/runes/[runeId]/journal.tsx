@@ -1,0 +1,1 @@
+export { RuneJournalScreen as default } from '@/features/journal/runeJournal/RuneJournalScreen';

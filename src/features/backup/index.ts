@@ -1,0 +1,7 @@
+export function BackupReminder(): null {
+  return null;
+}
+
+export function useTemporaryFileCleanup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export { DraftBanner } from './DraftBanner';
+export { PhysicalStoneEditor } from './PhysicalStoneEditor';
+export { useRemainingDrawsText } from './useRemainingDrawsText';

@@ -1,0 +1,3 @@
+export function useEntitlementRefresh(): null {
+  return null;
+}

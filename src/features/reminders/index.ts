@@ -1,0 +1,3 @@
+export function useReminderSync(): null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import { Component, type ReactNode } from 'react';
+
+import { FailureScreen } from './FailureScreen';
+
+type Props = {
+  /** Rendered above the error, to offer a way out of the failed screen. */
+  header?: ReactNode;
+  children: ReactNode;
+};
+
+type State = {
+  hasFailed: boolean;
+};
+
+/** Replaces `children` with an error screen in the user's theme and language when they throw. */
+export class RenderErrorBoundary extends Component<Props, State> {
+  state: State = { hasFailed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasFailed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <FailureScreen
+        cause="render"
+        header={this.props.header}
+        onRetry={() => this.setState({ hasFailed: false })}
+      />
+    );
+  }
+}

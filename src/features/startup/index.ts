@@ -1,0 +1,1 @@
+export { DependencyProvider, type Dependencies } from './DependencyProvider';

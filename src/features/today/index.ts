@@ -1,0 +1,1 @@
+export { DailyNoteField } from './DailyNoteField';
