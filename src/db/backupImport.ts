@@ -72,7 +72,9 @@ export async function replaceJournalData(
   }
   if (dailyRunes !== undefined) await replaceDailyRunes(executor, dailyRunes, today);
 
-  await deleteReadingsAndActivity(executor);
+  await executor.execAsync('DELETE FROM activity_events');
+  // The schema cascades to the stones, tags, follow-ups and comparisons.
+  await executor.execAsync('DELETE FROM readings');
   await insertRows(executor, 'activity_events', data.activity.map(buildActivityEventRow));
   await insertReadings(executor, data, onProgress);
   await insertRows(executor, 'follow_ups', data.followUps.map(buildFollowUpRow));
@@ -97,19 +99,6 @@ async function replaceDailyRunes(
   const retainedDate = dailyRunes.some(({ localDate }) => localDate === today) ? null : today;
   await executor.runAsync('DELETE FROM daily_runes WHERE local_date IS NOT ?', [retainedDate]);
   await insertRows(executor, 'daily_runes', dailyRunes.map(buildDailyRuneRow));
-}
-
-// Emptying each child table first is faster than the row-by-row cascade from `readings`.
-// The trigger on `reading_tags` empties `tags`.
-function deleteReadingsAndActivity(executor: SqlExecutor): Promise<void> {
-  return executor.execAsync(`
-    DELETE FROM activity_events;
-    DELETE FROM comparisons;
-    DELETE FROM follow_ups;
-    DELETE FROM reading_tags;
-    DELETE FROM stones;
-    DELETE FROM readings;
-  `);
 }
 
 async function insertReadings(

@@ -16,8 +16,10 @@ export const localDateSchema = z.iso
   .refine((localDate) => localDate >= MIN_LOCAL_DATE && localDate <= MAX_LOCAL_DATE);
 
 /** Accepts any offset and precision, and outputs the `toISOString` form, which sorts as a string. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+export const timestampSchema = z
+  .string()
+  .overwrite(normalizeTimestampSeparators)
+  .check(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text))
   .pipe(z.date().min(MIN_INSTANT).max(MAX_INSTANT))
   .transform((instant) => instant.toISOString());
@@ -33,4 +35,9 @@ export function withDefault<Output, Default>(
   defaultValue: Default,
 ): z.ZodType<Output | Default> {
   return schema.nullish().transform((value) => value ?? defaultValue);
+}
+
+/** Rewrites `2027-01-09 09:41:00+0100` as `2027-01-09T09:41:00+01:00`. */
+function normalizeTimestampSeparators(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d{2})(\d{2})$/, '$1:$2');
 }

@@ -9,7 +9,7 @@ import { createBackupSchema } from './backupSchema';
 export type BackupParseResult = { kind: 'valid'; backup: Backup } | BackupError;
 
 /** The keys that identify a backup of any version. */
-const signatureSchema = z.object({ version: z.int(), readings: z.array(z.unknown()) });
+const signatureSchema = z.object({ version: z.coerce.number(), readings: z.array(z.unknown()) });
 
 /**
  * Validates the content of a backup file, and returns the backup or its first error. `timeZone`
