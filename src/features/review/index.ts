@@ -1,7 +1,2 @@
-export function DueReviewBanner(): null {
-  return null;
-}
-
-export function ReviewListButton(_props: { runeId: string }): null {
-  return null;
-}
+export { DueReviewBanner } from './DueReviewBanner';
+export { ReviewListButton } from './ReviewListButton';

@@ -1,1 +1,70 @@
-export const review = {};
+export const review = {
+  title: 'Review',
+  facets: { name: 'Name', theme: 'Theme', both: 'Name and theme' },
+  dueCount_one: '{{count}} card to review',
+  dueCount_other: '{{count}} cards to review',
+  nextReview_one: 'Your next review is tomorrow.',
+  nextReview_other: 'Your next review is in {{count}} days.',
+  banner: { subtitle: 'From your review list', action: 'Review' },
+  empty: {
+    title: 'Your review list is empty',
+    message:
+      'Open a rune in the Library and choose “Add to review list”, or begin with a whole aett of eight runes.',
+    openLibrary: 'Open the Library',
+  },
+  list: {
+    overline: 'Today',
+    instruction: 'See the stone, recall it, then check.',
+    nothingDue: 'Nothing is due',
+    start: 'Start review',
+    practiseEarly: 'Practise early',
+    practiseAll: 'Practise the whole list',
+    runeCount_one: '{{count}} rune',
+    runeCount_other: '{{count}} runes',
+    dueToday: 'Today',
+    dueIn_one: 'Tomorrow',
+    dueIn_other: 'In {{count}} days',
+    editHint: 'Changes or removes this rune',
+    scheduleNote:
+      'A card you know gains a dot and comes back after 1, 3, 7, 14, then 30 days. One you miss starts over. Practising early never puts a review off.',
+  },
+  clear: {
+    button: 'Clear the list',
+    title: 'Clear your review list?',
+    message: 'Every card and its progress will be removed. Past sessions stay in your history.',
+    confirm: 'Clear',
+  },
+  rune: {
+    add: 'Add to review list',
+    listed: {
+      name: 'In your review list: name',
+      theme: 'In your review list: theme',
+      both: 'In your review list: name and theme',
+    },
+    sheetTitle: 'Review {{name}}',
+    question: 'What would you like to recall when you see this stone?',
+    remove: 'Remove from review list',
+    saved: '{{name}} is in your review list.',
+    removed: '{{name}} is no longer in your review list.',
+  },
+  aett: {
+    add: 'Add an aett',
+    facetLabel: 'What to recall',
+    facets: { name: 'Names', theme: 'Themes', both: 'Both' },
+    listed: 'Already in your list',
+    added: '{{aett}} added to your review list.',
+  },
+  session: {
+    progress: '{{doneCount}} of {{cardCount}} done',
+    stoneLabel: 'Rune {{order}} of 24. Sound: {{sound}}',
+    questions: { name: 'What is this rune called?', theme: 'What is this rune’s theme?' },
+    reveal: 'Show answer',
+    results: { missed: 'Missed it', knew: 'Knew it' },
+  },
+  summary: {
+    overline: 'Session complete',
+    score: 'Knew {{knownCount}} of {{totalCount}}',
+    results: { missed: 'Worth another look', knew: 'Known first time' },
+    facets: { name: 'Name', theme: 'Theme: {{theme}}' },
+  },
+};

@@ -1,0 +1,1 @@
+export { PracticeListScreen as default } from '@/features/practice/PracticeListScreen';

@@ -1,0 +1,1 @@
+export { ReviewSessionScreen as default } from '@/features/review/session/ReviewSessionScreen';

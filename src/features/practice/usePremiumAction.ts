@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+import { checkPremiumAccess } from '@/state/premiumAccess';
+import { useRuntime } from '@/state/runtimeContext';
+import { useRetryableAction, type RetryableAction } from '@/state/useRetryableAction';
+
+/** A `useRetryableAction` that opens the plans instead of running `action` without Premium. */
+export function usePremiumAction(action: () => Promise<void>): RetryableAction<[]> {
+  const runtime = useRuntime();
+  return useRetryableAction(async () => {
+    if (checkPremiumAccess(runtime)) await action();
+    else router.navigate('/plans');
+  });
+}
