@@ -1,7 +1,3 @@
-export function BackupReminder(): null {
-  return null;
-}
-
-export function useTemporaryFileCleanup(): null {
-  return null;
-}
+export { BackupReminder } from './BackupReminder';
+export { eraseJournal } from './journalReplacement';
+export { useTemporaryFileCleanup } from './useTemporaryFileCleanup';

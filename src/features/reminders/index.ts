@@ -1,3 +1,2 @@
-export function useReminderSync(): null {
-  return null;
-}
+export { useReminderSync } from './useReminderSync';
+export { useReminderToggle } from './useReminderToggle';

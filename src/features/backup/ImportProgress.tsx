@@ -1,0 +1,71 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Screen } from '@/components/screen/Screen';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useHaptics } from '@/components/useHaptics';
+import { useThemeColors } from '@/theme/themeContext';
+
+type Props = {
+  phase: 'validating' | 'importing';
+  /** From 0 to 1. Without it, the progress is indeterminate. */
+  fraction?: number;
+};
+
+/** While it is mounted, no navigation action can remove its route. */
+export function ImportProgress({ phase, fraction }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { accent } = useThemeColors();
+  const playHaptic = useHaptics();
+  const title = t(`backup.import.${phase}.title`);
+  useAnnouncement(title);
+  usePreventRemove(true, () => playHaptic('rejection'));
+
+  return (
+    <Screen>
+      <View className="grow justify-center">
+        <View>
+          <EmptyState runeId="raidho" title={title} message={t(`backup.import.${phase}.message`)} />
+        </View>
+        <View className="min-h-10 items-center">
+          {fraction === undefined ? (
+            <ActivityIndicator aria-label={title} size="large" color={accent} />
+          ) : (
+            <ProgressBar label={title} percentage={Math.round(fraction * 100)} />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+type ProgressBarProps = {
+  label: string;
+  percentage: number;
+};
+
+function ProgressBar({ label, percentage }: ProgressBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      className="w-60 gap-2.5"
+    >
+      <View className="h-1.5 overflow-hidden rounded-full bg-border">
+        <View className="h-full rounded-full bg-accent" style={{ width: `${percentage}%` }} />
+      </View>
+      <AppText variant="captionStrong" color="accent" className="text-center">
+        {t('backup.import.percentage', { percentage })}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,294 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { countSavedReadings } from '@/db/journalRepository';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { AUTOSAVE_DEBOUNCE_MS } from '@/state/autosaveQueue';
+import { buildBackup, buildDailyRune } from '@tests/support/backupBuilders';
+import { buildPickedFile, importFile, pickFile } from '@tests/support/backupFlow';
+import { buildFollowUp, buildReading } from '@tests/support/builders';
+import { launchWithPendingSave } from '@tests/support/pendingSave';
+import { readAllTables } from '@tests/support/readAllTables';
+import { advanceTime, launchApp, pressButton, setAppState } from '@tests/support/testApp';
+import { insertReading } from '@tests/support/testDatabase';
+import { createTestDevice } from '@tests/support/testDevice';
+
+async function launchBackupWithOneReading() {
+  const device = await createTestDevice();
+  await insertReading(device.executor, { question: 'What is already here?' });
+  await launchApp(device, '/backup');
+  return device;
+}
+
+function buildReadings(readingCount) {
+  return Array.from({ length: readingCount }, () => buildReading());
+}
+
+describe('importing a backup', () => {
+  it('restores every exported reading after a reinstall', async () => {
+    const previousDevice = await createTestDevice();
+    await insertReading(previousDevice.executor, { question: 'Où aller ? 🌿', tags: ['Été'] });
+    await insertReading(previousDevice.executor, { question: 'What next?', reflection: 'A\nB' });
+    await launchApp(previousDevice, '/backup');
+    await pressButton(/^Share a backup/);
+    const [exportedFile] = previousDevice.services.fileService.shareFile.mock.lastCall;
+    const device = await createTestDevice();
+    await launchApp(device, '/backup');
+
+    await importFile(device, Buffer.from(exportedFile.text));
+    await pressButton('Open the journal');
+
+    const { readings, stones, reading_tags } = await readAllTables(previousDevice.executor);
+    expect(await readAllTables(device.executor)).toMatchObject({ readings, stones, reading_tags });
+    expect(screen.getByText('Où aller ? 🌿')).toBeOnTheScreen();
+    expect(screen.getByText('What next?')).toBeOnTheScreen();
+  });
+
+  it('shows the counts on both sides before it replaces anything', async () => {
+    const device = await launchBackupWithOneReading();
+
+    await pickFile(device, buildPickedFile(buildBackup({ readings: buildReadings(3) })));
+
+    expect(screen.getByLabelText('Readings: 1 on this phone, 3 in the backup')).toBeOnTheScreen();
+  });
+
+  it('offers to export the current journal first', async () => {
+    const device = await launchBackupWithOneReading();
+    await pickFile(device, buildPickedFile(buildBackup()));
+
+    await pressButton(/^Share a backup/);
+
+    const [{ text }] = device.services.fileService.shareFile.mock.lastCall;
+    expect(text).toContain('What is already here?');
+    expect(screen.getByRole('button', { name: 'Replace my journal' })).toBeEnabled();
+  });
+
+  it('changes nothing when the user cancels the confirmation', async () => {
+    const device = await launchBackupWithOneReading();
+    await pickFile(device, buildPickedFile(buildBackup()));
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Last export')).toBeOnTheScreen();
+    expect(await countSavedReadings(device.executor)).toBe(1);
+  });
+
+  it('stays on the overview when the user cancels the picker', async () => {
+    await launchBackupWithOneReading();
+
+    await pressButton(/^Import a backup/);
+
+    expect(screen.getByText('Last export')).toBeOnTheScreen();
+  });
+
+  it('applies the imported settings without a restart', async () => {
+    const device = await launchBackupWithOneReading();
+
+    await importFile(device, buildBackup({ settings: { ...DEFAULT_SETTINGS, language: 'fr' } }));
+
+    expect(screen.getByText('Votre journal est restauré')).toBeOnTheScreen();
+  });
+
+  it('loads the imported draft without a restart', async () => {
+    const device = await launchBackupWithOneReading();
+
+    await importFile(device, buildBackup({ readings: [buildReading({ status: 'in_progress' })] }));
+    await pressButton('Back');
+
+    expect(screen.getByText('Unfinished cast')).toBeOnTheScreen();
+  });
+
+  it('discards pending saves, so that they cannot overwrite imported text', async () => {
+    const device = await launchWithPendingSave(/^Backup/);
+    device.switches.delete('writeFailure');
+
+    await importFile(device, buildBackup({ dailyRunes: [buildDailyRune({ note: 'Imported' })] }));
+    await setAppState('background');
+
+    expect((await readAllTables(device.executor)).daily_runes).toMatchObject([
+      { note: 'Imported' },
+    ]);
+  });
+});
+
+describe('the progress of an import', () => {
+  async function startSlowImport() {
+    const device = await launchBackupWithOneReading();
+    await pickFile(device, buildPickedFile(buildBackup({ readings: buildReadings(2) })));
+    // The import's only read follows its inserts.
+    device.switches.add('slowReads');
+    await pressButton('Replace my journal');
+  }
+
+  it('is rendered before the file is read and parsed', async () => {
+    const device = await launchBackupWithOneReading();
+    const file = buildPickedFile(buildBackup());
+    device.services.fileService.pickFile.mockResolvedValue(file);
+
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: /^Import a backup/ })),
+    );
+
+    expect(screen.getByText('Checking your backup')).toBeOnTheScreen();
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  it('shows the percentage of the readings that is inserted', async () => {
+    await startSlowImport();
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100 });
+  });
+
+  it('prevents leaving', async () => {
+    await startSlowImport();
+
+    act(() => router.back());
+    await advanceTime();
+
+    expect(screen).toHavePathname('/backup');
+  });
+});
+
+describe('an import whose write fails', () => {
+  async function importWithWriteFailure() {
+    const device = await launchBackupWithOneReading();
+    device.switches.add('writeFailure');
+    await importFile(device, buildBackup({ readings: buildReadings(3) }));
+    device.switches.delete('writeFailure');
+    return device;
+  }
+
+  it('reports the failure and keeps the journal', async () => {
+    const device = await importWithWriteFailure();
+
+    expect(screen.getByText('The backup could not be imported')).toBeOnTheScreen();
+    expect(await countSavedReadings(device.executor)).toBe(1);
+  });
+
+  it('can be retried without picking the file again', async () => {
+    await importWithWriteFailure();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('It now holds 3 readings.')).toBeOnTheScreen();
+  });
+
+  it('keeps the pending saves', async () => {
+    const device = await launchWithPendingSave(/^Backup/);
+    await importFile(device, buildBackup());
+
+    device.switches.delete('writeFailure');
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+
+    expect((await readAllTables(device.executor)).daily_runes).toMatchObject([
+      { note: 'A long day' },
+    ]);
+  });
+});
+
+describe('a file that cannot be imported', () => {
+  const reading = buildReading();
+
+  it.each([
+    ['is empty', Buffer.from(''), 'This file is empty', 'It may not have finished copying'],
+    [
+      'is truncated',
+      Buffer.from(JSON.stringify(buildBackup()).slice(0, 80)),
+      'This file is incomplete or damaged',
+      'It may have been cut short',
+    ],
+    [
+      'is not UTF-8',
+      Buffer.from([0xff, 0xfe, 0x7b]),
+      'This file is not readable text',
+      'A backup is UTF-8 text.',
+    ],
+    [
+      'is other JSON',
+      { contacts: [] },
+      'This is not a Kylver backup',
+      'starts with “kylver-backup”',
+    ],
+    [
+      'has a newer version',
+      buildBackup({ version: 2 }),
+      'Kylver needs an update',
+      'made by a newer version',
+    ],
+    [
+      'lacks a top-level key',
+      buildBackup({ followUps: undefined }),
+      'This backup is damaged',
+      '“followUps” is missing or not valid.',
+    ],
+    [
+      'has one invalid record among 500',
+      buildBackup({ readings: [...buildReadings(499), buildReading({ spreadId: 'unknown' })] }),
+      'This backup has a damaged entry',
+      'Reading 500: “spreadId” is missing or not valid.',
+    ],
+    [
+      'has a record that is not an object',
+      buildBackup({ comparisons: [7] }),
+      'This backup has a damaged entry',
+      'Comparison 1 cannot be read.',
+    ],
+    [
+      'has a duplicate id',
+      buildBackup({ readings: [reading, reading] }),
+      'This backup has an entry twice',
+      'Reading 2 has the same identifier as an earlier one.',
+    ],
+    [
+      'has a missing reference',
+      buildBackup({ followUps: [buildFollowUp('absent')] }),
+      'Part of this backup is missing',
+      'Follow-up 1 refers to something that is not in the file (“readingId”).',
+    ],
+  ])('gets its message and changes nothing when it %s', async (_cause, content, title, message) => {
+    const device = await launchBackupWithOneReading();
+    const expectedTables = await readAllTables(device.executor);
+
+    await pickFile(device, buildPickedFile(content));
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(screen.getByText(message, { exact: false })).toBeOnTheScreen();
+    expect(await readAllTables(device.executor)).toEqual(expectedTables);
+  });
+
+  it('names the size limit when it is oversized', async () => {
+    const device = await launchBackupWithOneReading();
+
+    await pickFile(device, { ...buildPickedFile(buildBackup()), byteCount: 100_000_001 });
+
+    expect(screen.getByText(/^A backup can be up to 100 MB\./)).toBeOnTheScreen();
+  });
+
+  it('gets a message when reading it fails', async () => {
+    const device = await launchBackupWithOneReading();
+    const file = buildPickedFile(buildBackup());
+    file.readBytes.mockRejectedValue(new Error('EIO'));
+
+    await pickFile(device, file);
+
+    expect(screen.getByText('This file could not be opened')).toBeOnTheScreen();
+  });
+
+  it('gets its message in French', async () => {
+    const device = await createTestDevice({ settings: { language: 'fr' } });
+    await launchApp(device, '/backup');
+
+    await pickFile(device, buildPickedFile(buildBackup({ readings: [7] })), /^Importer une/);
+
+    expect(screen.getByText(/^Tirage 1 : cette entrée est illisible\./)).toBeOnTheScreen();
+  });
+
+  it('can be followed by another file', async () => {
+    const device = await launchBackupWithOneReading();
+    await pickFile(device, buildPickedFile({}));
+
+    await pickFile(device, buildPickedFile(buildBackup()), 'Choose another file');
+
+    expect(screen.getByText('Replace your journal?')).toBeOnTheScreen();
+  });
+});
