@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import type { PdfService } from '@/services/pdfService';
+import type { PdfDocument, PdfService } from '@/services/pdfService';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
 function buildFontFaceRules(): string {
@@ -12,10 +12,19 @@ function buildFontFaceRules(): string {
     .join('\n');
 }
 
+/** Gives the tab the width and the margins of the printed page. */
+function buildScreenRule({ pageSize, pageMargin }: PdfDocument): string {
+  const declarations = `width: ${pageSize.width}pt; margin: auto; padding: ${pageMargin}pt;`;
+  return `@media screen { body { ${declarations} } }`;
+}
+
 /** Opens the document in a new tab, from which the browser prints it. */
 export const browserPdfService: PdfService = {
-  async sharePdf({ html }) {
-    const blob = new Blob([html, `<style>${buildFontFaceRules()}</style>`], { type: 'text/html' });
-    window.open(URL.createObjectURL(blob));
+  async sharePdf(pdfDocument) {
+    const styleElement = `<style>${buildFontFaceRules()}${buildScreenRule(pdfDocument)}</style>`;
+    const blob = new Blob([pdfDocument.html, styleElement], { type: 'text/html' });
+    if (window.open(URL.createObjectURL(blob)) === null) {
+      throw new Error(`the browser blocked the tab for fileName "${pdfDocument.fileName}"`);
+    }
   },
 };

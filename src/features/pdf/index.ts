@@ -1,7 +1,2 @@
-export function ShareReadingPdfButton(_props: { readingId: string }): null {
-  return null;
-}
-
-export function ShareJournalPdfButton(_props: { filter: unknown }): null {
-  return null;
-}
+export { ShareJournalPdfButton } from './ShareJournalPdfButton';
+export { ShareReadingPdfButton } from './ShareReadingPdfButton';
