@@ -39,3 +39,30 @@ export function applyBillingStatus(
   if (status.plan === null && !status.premium) return { ...cached, premium: false, checkedAt };
   return { ...status, checkedAt };
 }
+
+/** What the user is told about the entitlement. */
+export type PlanStatus =
+  | { kind: 'free' }
+  | { kind: 'lifetime' }
+  /** `endsAt` is the end of the paid period. */
+  | { kind: 'active'; endsAt: Timestamp }
+  /** The paid period is over and no renewal is confirmed. `endsAt` is the end of the grace period. */
+  | { kind: 'gracePeriod'; endsAt: Timestamp }
+  /** `endsAt` is the end of the paid period. */
+  | { kind: 'expired'; endsAt: Timestamp }
+  /** The store withdrew access before the paid period ended, as after a refund. */
+  | { kind: 'revoked' };
+
+export function getPlanStatus(entitlement: Entitlement, now: Date): PlanStatus {
+  const { plan, expiresAt } = entitlement;
+  const hasAccess = hasPremiumAccess(entitlement, now);
+  if (!hasAccess && plan === null) return { kind: 'free' };
+  if (expiresAt === null) return { kind: hasAccess ? 'lifetime' : 'revoked' };
+
+  const expiresAtMs = Date.parse(expiresAt);
+  if (now.getTime() < expiresAtMs) {
+    return hasAccess ? { kind: 'active', endsAt: expiresAt } : { kind: 'revoked' };
+  }
+  if (!hasAccess) return { kind: 'expired', endsAt: expiresAt };
+  return { kind: 'gracePeriod', endsAt: new Date(expiresAtMs + GRACE_PERIOD_MS).toISOString() };
+}

@@ -1,3 +1,2 @@
-export function useEntitlementRefresh(): null {
-  return null;
-}
+export { useEntitlementRefresh } from './useEntitlementRefresh';
+export { usePlanStatusText } from './usePlanStatus';

@@ -1,1 +1,59 @@
-export const compare = {};
+export const compare = {
+  title: 'Comparisons',
+  singleTitle: 'Comparison',
+  create: 'New comparison',
+  comparedOn: 'Compared on {{date}}',
+  pairLabel: '{{earlierTitle}} and {{laterTitle}}',
+  offer: {
+    title: 'Two readings, side by side',
+    message: 'See what has come back, what has moved and what has turned.',
+    benefits: {
+      layout: 'Stones and reflections together, from any two spreads',
+      sharedRunes: 'The runes they share, marked for you',
+      note: 'Your own note, to come back to',
+    },
+  },
+  locked: {
+    title: 'New comparisons need Premium',
+    message: 'Those you have saved stay yours to read, edit and delete.',
+  },
+  picker: {
+    firstTitle: 'Choose a first reading',
+    secondTitle: 'Compare it with…',
+    selected: 'Chosen',
+    deselect: 'Choose another first reading',
+    noMatch: 'Try fewer words, or other ones.',
+    tooFew: {
+      title: 'It takes two readings',
+      message: 'Once your journal holds two, you can set them side by side here.',
+    },
+  },
+  sharedCount_zero: 'No rune in common',
+  sharedCount_one: '{{count}} rune in common',
+  sharedCount_other: '{{count}} runes in common',
+  shared: {
+    title: 'In both readings',
+    mark: 'in both readings',
+    changes: {
+      none: 'Same position, same way up',
+      position: 'New position',
+      orientation: 'Same position, turned over',
+      both: 'New position, turned over',
+    },
+  },
+  openReadingHint: 'Opens this reading',
+  reflections: { title: 'Your reflections', empty: 'Nothing written yet.' },
+  note: { title: 'Your note', placeholder: 'What has changed? What has stayed the same?' },
+  changeReadings: 'Choose other readings',
+  save: 'Save comparison',
+  saved: 'Comparison saved.',
+  leave: 'This comparison and your note have not been saved.',
+  delete: {
+    button: 'Delete this comparison',
+    listButton: 'Delete the comparison of {{readings}}',
+    title: 'Delete this comparison?',
+    message: 'Its note will be deleted for good. Both readings stay in your journal.',
+    done: 'Comparison deleted.',
+    failed: 'The comparison could not be deleted.',
+  },
+};

@@ -1,0 +1,1 @@
+export { SavedComparisonScreen as default } from '@/features/compare/SavedComparisonScreen';

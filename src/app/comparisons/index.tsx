@@ -1,0 +1,1 @@
+export { ComparisonListScreen as default } from '@/features/compare/ComparisonListScreen';

@@ -1,0 +1,1 @@
+export { NewComparisonScreen as default } from '@/features/compare/NewComparisonScreen';

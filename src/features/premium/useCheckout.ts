@@ -1,0 +1,82 @@
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation';
+import { useHaptics } from '@/components/useHaptics';
+import type { PlanId } from '@/domain/entitlement';
+import { BillingError } from '@/services/billingService';
+import { useRuntime } from '@/state/runtimeContext';
+import { showSnackbar } from '@/state/snackbar';
+import { useRetryableAction, type RetryableAction } from '@/state/useRetryableAction';
+
+import { cacheBillingStatus } from './entitlementCache';
+
+/** Why the last purchase or restore did not grant Premium. */
+export type CheckoutFailure =
+  'unavailable' | 'purchaseFailed' | 'purchasePending' | 'restoreFailed' | 'nothingToRestore';
+
+export type Checkout = {
+  purchasePlan: RetryableAction<[planId: PlanId]>;
+  restorePurchases: RetryableAction<[]>;
+  failure: CheckoutFailure | null;
+  clearFailure: () => void;
+};
+
+/** Runs purchases and restores. When either grants Premium, it closes the current screen. */
+export function useCheckout(): Checkout {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const playHaptic = useHaptics();
+  const [failure, setFailure] = useState<CheckoutFailure | null>(null);
+  const { billingService } = runtime.services;
+
+  // The user can close the screen before a slow store responds, so both reports check the focus.
+  function reportSuccess(message: string): void {
+    playHaptic('success');
+    showSnackbar(runtime, { message });
+    if (navigation.isFocused()) goBack();
+  }
+
+  function reportFailure(newFailure: CheckoutFailure): void {
+    if (navigation.isFocused()) setFailure(newFailure);
+    else showSnackbar(runtime, { message: t(`premium.failures.${newFailure}.title`) });
+  }
+
+  function reportRejection(error: unknown, defaultFailure: CheckoutFailure): void {
+    const code = error instanceof BillingError ? error.code : 'failed';
+    if (code === 'cancelled') return;
+    reportFailure(code === 'unavailable' ? 'unavailable' : defaultFailure);
+  }
+
+  function clearFailure(): void {
+    setFailure(null);
+  }
+
+  const purchasePlan = useRetryableAction(async (planId: PlanId) => {
+    clearFailure();
+    try {
+      const status = await billingService.purchase(planId);
+      await cacheBillingStatus(runtime, status);
+      if (status.premium) reportSuccess(t('premium.purchased'));
+      else reportFailure('purchasePending');
+    } catch (error) {
+      reportRejection(error, 'purchaseFailed');
+    }
+  });
+
+  const restorePurchases = useRetryableAction(async () => {
+    clearFailure();
+    try {
+      const status = await billingService.restore();
+      await cacheBillingStatus(runtime, status);
+      if (status.premium) reportSuccess(t('premium.restored'));
+      else reportFailure('nothingToRestore');
+    } catch (error) {
+      reportRejection(error, 'restoreFailed');
+    }
+  });
+
+  return { purchasePlan, restorePurchases, failure, clearFailure };
+}

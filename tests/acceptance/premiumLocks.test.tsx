@@ -1,0 +1,153 @@
+import { screen } from '@testing-library/react-native';
+
+import { incrementDigitalDrawCount } from '@/db/drawCounterRepository';
+import { countSavedReadings } from '@/db/journalRepository';
+import { STONE_REVEAL_DURATION_MS } from '@/theme/metrics';
+import { advanceTime, launchApp, pressButton, pressControl } from '@tests/support/testApp';
+import { insertReading } from '@tests/support/testDatabase';
+import { createTestDevice } from '@tests/support/testDevice';
+
+const LIMIT_TITLE = 'No digital draws left today';
+
+async function selectMode(modeLabel) {
+  await pressButton('Continue without a question');
+  await pressButton(modeLabel);
+}
+
+async function drawStones(stoneCount) {
+  for (let index = 0; index < stoneCount; index += 1) {
+    await pressButton(/^Draw the \w+ stone$/);
+    await advanceTime(STONE_REVEAL_DURATION_MS);
+  }
+}
+
+async function saveCast() {
+  await pressButton('Read the stones');
+  await pressButton('Save to journal');
+}
+
+async function startCastAtDrawLimit() {
+  const device = await createTestDevice();
+  for (let index = 0; index < 3; index += 1) {
+    await incrementDigitalDrawCount(device.executor, '2027-01-09');
+  }
+  await launchApp(device, '/cast');
+  await pressButton(/^Single stone/);
+  return device;
+}
+
+describe('the daily limit of the free plan', () => {
+  it('answers a fourth digital cast with a message and a link to Plans', async () => {
+    await launchApp(await createTestDevice(), '/cast');
+    for (let index = 0; index < 3; index += 1) {
+      await pressButton(/^Single stone/);
+      await selectMode(/^Digital draw/);
+      await drawStones(1);
+      await saveCast();
+      await pressButton('Back');
+    }
+
+    await pressButton(/^Single stone/);
+    await selectMode(/^Digital draw/);
+
+    expect(screen.getByRole('heading', { name: LIMIT_TITLE })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+  });
+
+  it('still allows a physical cast', async () => {
+    const device = await startCastAtDrawLimit();
+
+    await selectMode(/^Physical stones/);
+    await pressControl('radio', 'Fehu');
+    await saveCast();
+
+    expect(await countSavedReadings(device.executor)).toBe(1);
+  });
+
+  it('is lifted by a purchase from its message', async () => {
+    await startCastAtDrawLimit();
+    await selectMode(/^Digital draw/);
+    await pressButton('See plans');
+    await pressButton('Continue');
+
+    await pressButton(/^Digital draw, Unlimited/);
+
+    expect(screen.getByRole('button', { name: 'Draw the first stone' })).toBeOnTheScreen();
+  });
+});
+
+describe('a Premium spread', () => {
+  it('is locked on the free plan and opens Plans', async () => {
+    await launchApp(await createTestDevice(), '/cast');
+
+    await pressButton(/^The cross, .*, needs Premium$/);
+
+    expect(screen).toHavePathname('/plans');
+    expect(screen.getByText('The cross is a Premium spread')).toBeOnTheScreen();
+  });
+
+  it('can be cast after a purchase', async () => {
+    const device = await createTestDevice();
+    await launchApp(device, '/cast');
+    await pressButton(/^The cross/);
+    await pressButton('Continue');
+
+    await pressButton(/^The cross/);
+    await selectMode(/^Digital draw/);
+    await drawStones(5);
+    await saveCast();
+
+    expect(await countSavedReadings(device.executor)).toBe(1);
+  });
+
+  it('can be finished after Premium lapses', async () => {
+    const device = await createTestDevice({ hasPremium: true });
+    await launchApp(device, '/cast');
+    await pressButton(/^The cross/);
+    await selectMode(/^Digital draw/);
+    await drawStones(2);
+    device.clock.time = '2027-03-01T08:00:00Z';
+    await launchApp(device);
+
+    await pressButton(/^Resume/);
+    await drawStones(3);
+    await saveCast();
+
+    expect(await countSavedReadings(device.executor)).toBe(1);
+  });
+});
+
+describe('offline, a plan that expired on 8 February at 08:41', () => {
+  it.each([
+    ['2027-02-15T08:40:59.999Z', '/casting'],
+    ['2027-02-15T08:41:00.000Z', '/plans'],
+  ])('at %s leads from a Premium spread to %s', async (time, expectedPathname) => {
+    const device = await createTestDevice({ hasPremium: true });
+    device.switches.add('billingOffline');
+    device.clock.time = time;
+    await launchApp(device, '/cast');
+
+    await pressButton(/^The cross/);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+});
+
+describe('a deep link on the free plan', () => {
+  it('does not start a Premium spread', async () => {
+    await launchApp(await createTestDevice(), '/casting?spreadId=cross');
+
+    expect(screen.getByRole('heading', { name: 'No cast in progress' })).toBeOnTheScreen();
+  });
+
+  it('does not open a new comparison', async () => {
+    const device = await createTestDevice();
+    await insertReading(device.executor, { id: 'first' });
+    await insertReading(device.executor, { id: 'second' });
+
+    await launchApp(device, '/comparisons/new?readingId=first');
+
+    expect(screen.getByText('New comparisons need Premium')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search your journal')).toBeNull();
+  });
+});
