@@ -1,1 +1,31 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  today: 'Today',
+  showToday: 'Show today',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  dailyRune: 'Rune of the day',
+  eventCount_one: '{{count, number}} activity',
+  eventCount_other: '{{count, number}} activities',
+  monthPicker: {
+    title: 'Choose a month',
+    year: 'Year',
+    month: 'Month',
+    earlierYears: 'Earlier years',
+    laterYears: 'Later years',
+  },
+  noEvents: {
+    past: { title: 'A quiet day', message: 'No casts, reviews or practice on this day.' },
+    today: { title: 'Nothing yet today', message: 'Your casts, reviews and practice gather here.' },
+    future: { title: 'Still to come', message: 'This day has not begun yet.' },
+  },
+  events: {
+    cast: 'Cast · {{spreadName}}',
+    journalEdit: 'Updated a reading',
+    review: 'Review session',
+    reviewResult: 'Knew {{knownCount}} of {{totalCount}}',
+    practice: 'Guided practice',
+    practiceStep: 'Guided practice · Step {{stepNumber}}',
+    compare: 'Compared two readings',
+  },
+};
