@@ -2,8 +2,8 @@ import { getTagKey, normalizeTagLabel, type TagUsage } from '@/domain/tag';
 import { normalizeForSearch } from '@/domain/text';
 import type { WriteContext } from '@/domain/writeContext';
 
-import { recordReadingEdit } from './readingRepository';
-import type { SqlExecutor } from './sqlExecutor';
+import { findReading, recordReadingEdit } from './readingRepository';
+import { selectCount, type SqlExecutor } from './sqlExecutor';
 
 type ReadingTag = {
   readingId: string;
@@ -27,11 +27,13 @@ async function insertTagIfAbsent(executor: SqlExecutor, label: string): Promise<
   );
 }
 
+/** It does nothing when the reading has been deleted. */
 export async function addReadingTag(
   executor: SqlExecutor,
   { readingId, label }: ReadingTag,
   context: WriteContext,
 ): Promise<void> {
+  if ((await findReading(executor, readingId)) === null) return;
   await insertTagIfAbsent(executor, label);
   await executor.runAsync(
     `INSERT INTO reading_tags (reading_id, tag_key, local_date, created_at, sort_index)
@@ -54,4 +56,48 @@ export async function removeReadingTag(
     getTagKey(label),
   ]);
   await recordReadingEdit(executor, readingId, context);
+}
+
+/** Removes `label` from every reading. It records no `journal_edit` event. */
+export async function deleteTag(executor: SqlExecutor, label: string): Promise<void> {
+  await executor.runAsync('DELETE FROM reading_tags WHERE tag_key = ?', [getTagKey(label)]);
+}
+
+async function assertTagExists(executor: SqlExecutor, label: string): Promise<void> {
+  const tagCount = await selectCount(
+    executor,
+    'SELECT count(*) AS count FROM tags WHERE tag_key = ?',
+    [getTagKey(label)],
+  );
+  if (tagCount === 0) throw new Error(`label "${label}" is not a tag in use`);
+}
+
+/**
+ * Replaces `label` with `newLabel` in every reading. When `newLabel` is another tag, the two merge
+ * under the spelling of that tag. It records no `journal_edit` event.
+ */
+export async function renameTag(
+  executor: SqlExecutor,
+  { label, newLabel }: { label: string; newLabel: string },
+): Promise<void> {
+  await assertTagExists(executor, label);
+  const tagKey = getTagKey(label);
+  const newTagKey = getTagKey(newLabel);
+
+  if (newTagKey === tagKey) {
+    await executor.runAsync('UPDATE tags SET label = ? WHERE tag_key = ?', [
+      normalizeTagLabel(newLabel),
+      tagKey,
+    ]);
+    return;
+  }
+  // The rows are copied and deleted because the `reading_count` triggers do not fire on UPDATE.
+  await insertTagIfAbsent(executor, newLabel);
+  await executor.runAsync(
+    `INSERT INTO reading_tags (reading_id, tag_key, local_date, created_at, sort_index)
+     SELECT reading_id, ?, local_date, created_at, sort_index FROM reading_tags WHERE tag_key = ?
+     ON CONFLICT DO NOTHING`,
+    [newTagKey, tagKey],
+  );
+  await deleteTag(executor, label);
 }

@@ -1,0 +1,1 @@
+export { RenameTagScreen as default } from '@/features/tags/RenameTagScreen';
