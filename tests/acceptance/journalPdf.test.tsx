@@ -160,7 +160,7 @@ describe('sharing the journal', () => {
   it('shows a message instead when no reading matches', async () => {
     const device = await shareJournal(READINGS, '/readings?spreadId=cross');
 
-    expect(screen.getByText(/^There are no readings to share/)).toBeOnTheScreen();
+    expect(screen.getByText('There are no readings to share.')).toBeOnTheScreen();
     expect(device.services.pdfService.sharePdf).not.toHaveBeenCalled();
   });
 });

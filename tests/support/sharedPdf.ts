@@ -2,8 +2,8 @@ import type { PdfDocument } from '@/services/pdfService';
 
 import type { TestDevice } from './testDevice';
 
-export const TEXT_WITH_MARKUP = '<script>alert(1)</script> &amp;';
-export const ESCAPED_TEXT_WITH_MARKUP = '&lt;script&gt;alert(1)&lt;/script&gt; &amp;amp;';
+export const TEXT_WITH_MARKUP = '<script>x</script> &amp;';
+export const ESCAPED_TEXT_WITH_MARKUP = '&lt;script&gt;x&lt;/script&gt; &amp;amp;';
 
 export function getSharedPdf({ services }: TestDevice): PdfDocument {
   return services.pdfService.sharePdf.mock.lastCall[0];

@@ -4,6 +4,7 @@ import { buildStoneSvg } from '@/theme/stoneSvg';
 
 import { html, type Html } from './html';
 
+/** As a URL, the SVG string passes through `html` like any other text. It still prints as vectors. */
 export function buildStoneUrl(stone: OrientedRune): string {
   return `data:image/svg+xml,${encodeURIComponent(buildStoneSvg(stone))}`;
 }

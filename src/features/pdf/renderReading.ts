@@ -12,6 +12,7 @@ import type { DocumentLocale } from './useDocumentLocale';
 
 const ROW_STONE_WIDTH = 27;
 
+/** The reading starts on a new page unless all of it fits in the rest of the current page. */
 export function renderReading(
   reading: Reading,
   annotations: Annotations,

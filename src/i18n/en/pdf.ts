@@ -3,7 +3,7 @@ export const pdf = {
   shareJournal: 'Share these readings as a PDF',
   preparing: 'Preparing the PDF',
   failed: 'The PDF could not be made.',
-  noReadings: 'There are no readings to share. Try fewer words, or remove a filter.',
+  noReadings: 'There are no readings to share.',
   tooManyReadings: {
     title: 'Too many readings for one PDF',
     message:

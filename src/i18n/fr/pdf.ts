@@ -5,9 +5,9 @@ export const pdf: typeof englishMessages = {
   shareJournal: 'Partager ces tirages en PDF',
   preparing: 'Préparation du PDF',
   failed: 'Le PDF n’a pas pu être créé.',
-  noReadings: 'Aucun tirage à partager. Essayez avec moins de mots, ou retirez un filtre.',
+  noReadings: 'Il n’y a aucun tirage à partager.',
   tooManyReadings: {
-    title: 'Trop de tirages pour un seul PDF',
+    title: 'Trop de tirages pour un PDF',
     message:
       'Un PDF contient jusqu’à {{maxReadingCount}} tirages. Choisissez une période plus courte avec le filtre Dates, et partagez votre journal en plusieurs volumes.',
   },
