@@ -15,6 +15,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { usePremiumAccess } from '@/state/premiumAccess';
 
 import { getCoverRuneId } from './practiceSteps';
+import { useIsRowLayout } from './useIsRowLayout';
 import { useStatusText } from './useStatusText';
 
 type Props = {
@@ -26,6 +27,7 @@ export function PracticeCard({ practiceId, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasPremium = usePremiumAccess();
+  const isRowLayout = useIsRowLayout();
   const statusText = useStatusText(progress);
   const { names, summary } = getPractice(practiceId);
   const isStarted = progress !== undefined;
@@ -40,12 +42,12 @@ export function PracticeCard({ practiceId, progress }: Props): ReactNode {
     <Touchable
       label={labelParts.join(', ')}
       onPress={() => router.navigate(`/practices/${practiceId}`)}
-      className={`flex-row gap-3.5 p-3 ${CARD_CLASSES.surface}`}
+      className={`gap-3.5 p-3 ${isRowLayout ? 'flex-row' : ''} ${CARD_CLASSES.surface}`}
     >
-      <View className="min-h-[104px] w-20 items-center justify-center rounded-[14px] bg-hero">
+      <View className="min-h-[104px] min-w-20 items-center justify-center rounded-[14px] bg-hero">
         <RuneStone runeId={getCoverRuneId(practiceId)} width={48} />
       </View>
-      <View className="flex-1 justify-between gap-3 py-1 pr-1">
+      <View className={`justify-between gap-3 py-1 pr-1 ${isRowLayout ? 'flex-1' : ''}`}>
         <View className="gap-0.5">
           <AppText variant="cardTitle">{names[language]}</AppText>
           <AppText variant="caption" color="textMuted">

@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { OptionRow } from '@/components/OptionRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RuneStone } from '@/components/runes/RuneStone';
+import { useHaptics } from '@/components/useHaptics';
 import { getRune } from '@/content/runeCatalog';
 import { setReviewFacets } from '@/db/reviewRepository';
 import type { ReviewFacet } from '@/domain/review';
@@ -15,7 +16,6 @@ import type { RuneId } from '@/domain/rune';
 import { useLanguage } from '@/i18n/useLanguage';
 import { commitWrite } from '@/state/databaseWrites';
 import { useRuntime } from '@/state/runtimeContext';
-import { showSnackbar } from '@/state/snackbar';
 import { useRetryableAction } from '@/state/useRetryableAction';
 
 import { FACET_OPTIONS, getOptionFacets, type FacetOption } from './facetOptions';
@@ -32,6 +32,7 @@ export function RuneFacetSheet({ runeId, listedOption, onClose }: Props): ReactN
   const { t } = useTranslation();
   const language = useLanguage();
   const runtime = useRuntime();
+  const playHaptic = useHaptics();
   const name = getRune(runeId).names[language];
 
   const saveFacets = useRetryableAction(async (facets: readonly ReviewFacet[]) => {
@@ -40,8 +41,7 @@ export function RuneFacetSheet({ runeId, listedOption, onClose }: Props): ReactN
     await commitWrite(runtime, (executor, context) =>
       setReviewFacets(executor, { runeId, facets }, context),
     );
-    const messageKey = facets.length === 0 ? 'review.rune.removed' : 'review.rune.saved';
-    showSnackbar(runtime, { message: t(messageKey, { name }) });
+    playHaptic('selection');
   });
 
   return (

@@ -44,8 +44,6 @@ export const review = {
     sheetTitle: 'Review {{name}}',
     question: 'What would you like to recall when you see this stone?',
     remove: 'Remove from review list',
-    saved: '{{name}} is in your review list.',
-    removed: '{{name}} is no longer in your review list.',
   },
   aett: {
     add: 'Add an aett',

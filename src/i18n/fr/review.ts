@@ -16,7 +16,7 @@ export const review: typeof englishMessages = {
   },
   list: {
     overline: 'Aujourd’hui',
-    instruction: 'Regardez la pierre, cherchez, puis vérifiez.',
+    instruction: 'Regardez, cherchez, puis vérifiez.',
     nothingDue: 'Vous êtes à jour',
     start: 'Commencer la révision',
     practiseEarly: 'Réviser en avance',
@@ -47,8 +47,6 @@ export const review: typeof englishMessages = {
     sheetTitle: 'Réviser {{name}}',
     question: 'Que souhaitez-vous retrouver en voyant cette pierre ?',
     remove: 'Retirer des révisions',
-    saved: '{{name}} est dans votre liste de révision.',
-    removed: '{{name}} n’est plus dans votre liste de révision.',
   },
   aett: {
     add: 'Ajouter un aett',

@@ -96,9 +96,11 @@ function AettRow({ aett, isListed, onPress }: AettRowProps): ReactNode {
       <View className="flex-1 gap-2">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText variant="cardTitle">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {detail}
-          </AppText>
+          {isListed && (
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          )}
         </View>
         <View className="flex-row gap-2.5">
           {listAettRuneIds(aett).map((runeId) => (

@@ -42,14 +42,19 @@ export function Flashcard({ card, isRevealed, onReveal }: Props): ReactNode {
           <RuneRing runeId={card.runeId} reversed={false} diameter={ringDiameter} />
         </View>
       </EnterTransition>
-      <View className="min-h-[136px] w-full items-center justify-center gap-5">
+      <View className="min-h-[136px] w-full items-center justify-center gap-4">
         {isRevealed ? (
           <FlashcardAnswer card={card} />
         ) : (
           <>
-            <AppText role="heading" variant="quote" color="onHero" className="text-center">
-              {question}
-            </AppText>
+            <View className="items-center gap-1">
+              <AppText variant="overline" color="heroAccent">
+                {t(`review.facets.${card.facet}`)}
+              </AppText>
+              <AppText role="heading" variant="quote" color="onHero" className="text-center">
+                {question}
+              </AppText>
+            </View>
             <Button variant="onHero" label={t('review.session.reveal')} onPress={onReveal} />
           </>
         )}
@@ -74,7 +79,7 @@ function FlashcardAnswer({ card }: { card: ReviewCard }): ReactNode {
     theme: {
       overline: names[language],
       answer: theme[language],
-      detail: otherKeywords.map((keyword) => keyword[language]).join(' · '),
+      detail: otherKeywords.map((keyword) => keyword[language]).join(', '),
     },
   };
   const { overline, answer, detail } = textsByFacet[card.facet];
