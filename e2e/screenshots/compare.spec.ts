@@ -74,3 +74,15 @@ test('Compare with an empty journal', async ({ app, t, capture }) => {
   await app.expectText(t('compare.picker.tooFew.title'));
   await capture('comparison-too-few-readings');
 });
+
+test('Saved comparisons after a failure and while they load', async ({ app, t, capture }) => {
+  await app.open('/more', { switches: ['billingLifetime'] });
+  await app.expectText(t('premium.status.lifetime'));
+  await app.turnOnSwitch('readFailure');
+  await app.pressButton(t('settings.more.links.comparisons.title'));
+  await capture('comparisons-error');
+
+  await app.turnOnSwitch('slowReads');
+  await app.pressButton(t('common.retry'));
+  await capture('comparisons-loading', { isLoading: true });
+});

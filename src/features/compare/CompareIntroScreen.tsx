@@ -35,7 +35,10 @@ export function CompareIntroScreen(): ReactNode {
       header={<ScreenHeader title={t('compare.title')} />}
       footer={hasPremium ? <NewComparisonButton /> : <LockedFooter />}
     >
-      <Card variant="hero" className="grow items-center justify-center gap-1 py-6">
+      <Card
+        variant="hero"
+        className="grow items-center justify-center gap-1 py-6 md:grow-0 md:py-24"
+      >
         <View className="mb-4 flex-row gap-4">
           <ExampleSpread isReversed={false} otherRuneIds={['ansuz', 'kenaz']} />
           <View className="w-px bg-heroAccent opacity-25" />

@@ -23,7 +23,7 @@ export function PremiumOverview(): ReactNode {
 
   return (
     <>
-      <Card variant="hero" className="items-center py-5">
+      <Card variant="hero" className="items-center md:py-24">
         <HeroArtwork isLifetime={status.kind === 'lifetime'} />
         <AppText role="heading" variant="headline" color="onHero" className="text-center">
           {t('common.appName')}{' '}
