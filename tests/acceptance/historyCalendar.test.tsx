@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useCalendars, Weekday } from 'expo-localization';
 
 import { insertDailyRune } from '@tests/support/historyRecords';
-import { launchApp, pressButton, pressControl } from '@tests/support/testApp';
+import { launchApp, pressButton, pressControl, setAppState } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
@@ -97,6 +97,16 @@ describe('the History calendar', () => {
     await pressButton('Earlier years');
 
     expect(screen.getByRole('radio', { name: '2012' })).toBeOnTheScreen();
+  });
+
+  it('shows the rune of a day that begins while it is open', async () => {
+    await launchApp(device, '/history');
+    device.services.randomSource.getRandomUint32.mockReturnValue(0);
+
+    device.clock.time = '2027-01-10T08:00:00Z';
+    await setAppState('active');
+
+    expect(screen.getByLabelText('Sunday, January 10, Today, Fehu')).toBeOnTheScreen();
   });
 
   it('returns to today in one tap', async () => {

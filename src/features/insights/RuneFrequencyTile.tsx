@@ -16,7 +16,7 @@ import { useThemeColors } from '@/theme/themeContext';
 
 import { useNumberFormatter } from './useNumberFormatter';
 
-const MAX_STONE_WIDTH = 48;
+const MAX_STONE_WIDTH = 46;
 const MIN_LEGIBLE_STONE_WIDTH = 20;
 const GLOW_RADIUS = 48;
 

@@ -23,7 +23,7 @@ export const history: typeof englishMessages = {
     },
     today: {
       title: 'Rien pour l’instant',
-      message: 'Vos tirages, révisions et pratiques se retrouveront ici.',
+      message: 'Vos activités du jour se retrouveront ici.',
     },
     future: { title: 'À venir', message: 'Cette journée n’a pas encore commencé.' },
   },

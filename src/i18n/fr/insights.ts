@@ -42,7 +42,7 @@ export const insights: typeof englishMessages = {
   },
   emptyPeriod: {
     title: 'Aucun tirage sur cette période',
-    message: 'Votre journal contient des tirages à d’autres dates.',
+    message: 'Votre journal en contient à d’autres dates.',
     action: 'Tout afficher',
   },
 };
