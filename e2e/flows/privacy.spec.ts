@@ -70,6 +70,10 @@ test('a whole visit requests nothing but the app’s own files', async ({
 
 test('a whole visit works offline', async ({ app, context, t }) => {
   await app.open('/', { journal: null, switches: ['billingOffline'] });
+  // Without an inline icon, Chromium itself requests /favicon.ico on each navigation.
+  await app.page.evaluate(() =>
+    document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'),
+  );
 
   await context.setOffline(true);
 

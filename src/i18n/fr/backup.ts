@@ -7,7 +7,7 @@ export const backup: typeof englishMessages = {
     never: 'Aucun pour l’instant',
     today: 'Aujourd’hui',
     explanation:
-      'Votre journal ne vit que sur ce téléphone, hors de sa sauvegarde cloud. Gardez-en une copie en lieu sûr.',
+      'Votre journal n’existe que sur ce téléphone, et pas dans sa sauvegarde cloud. Gardez-en une copie en lieu sûr.',
   },
   export: {
     title: 'Exporter',
@@ -34,7 +34,7 @@ export const backup: typeof englishMessages = {
     title: 'Importer',
     pick: {
       title: 'Importer une sauvegarde',
-      summary: 'Voyez son contenu avant tout remplacement',
+      summary: 'Voyez son contenu, puis décidez',
     },
     validating: {
       title: 'Vérification de la sauvegarde',
@@ -50,8 +50,8 @@ export const backup: typeof englishMessages = {
       message:
         'La sauvegarde remplacera le journal et les réglages de ce téléphone, sans les fusionner.',
       exportDate: 'Sauvegarde du {{date}}',
-      stored: 'Sur ce téléphone',
-      incoming: 'Dans le fichier',
+      stored: 'Ce téléphone',
+      incoming: 'Sauvegarde',
       counts: {
         readingCount: 'Tirages',
         followUpCount: 'Observations',
