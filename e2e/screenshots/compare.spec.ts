@@ -26,7 +26,7 @@ test('A comparison of nine stones with three at a width of 360', async ({ app, t
 
 test('New comparison @main', async ({ app, t, language, capture }) => {
   const [firstQuestion, secondQuestion] = SAMPLE_QUESTIONS[language];
-  await app.open('/comparisons/new', { switches: ['billingLifetime'] });
+  await app.open('/compare', { switches: ['billingLifetime'] });
   await app.expectText(firstQuestion);
   await capture('comparison-pick-first');
 
@@ -53,7 +53,7 @@ test('Compare without Premium', async ({ app, capture }) => {
 });
 
 test('The lock on a new comparison @main', async ({ app, capture }) => {
-  await app.open('/comparisons/new');
+  await app.open('/compare');
   await capture('comparison-locked');
 });
 

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import type { ColorRole } from '@/theme/colors';
+import { useThemeColors } from '@/theme/themeContext';
 
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +13,8 @@ type Props = ButtonAction & {
   iconSize?: number;
   color?: ColorRole;
   isDisabled?: boolean;
+  /** Shows a spinner and disables the button. */
+  isBusy?: boolean;
 };
 
 export function IconButton({
@@ -20,15 +24,22 @@ export function IconButton({
   iconSize = 24,
   color = 'text',
   isDisabled = false,
+  isBusy = false,
 }: Props): ReactNode {
+  const colors = useThemeColors();
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       className={`h-11 w-11 items-center justify-center rounded-full ${isDisabled ? 'opacity-30' : ''}`}
     >
-      <Icon name={icon} size={iconSize} color={color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      ) : (
+        <Icon name={icon} size={iconSize} color={color} />
+      )}
     </Touchable>
   );
 }

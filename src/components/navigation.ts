@@ -12,9 +12,8 @@ export function goToTab(path: '/' | '/library' | '/cast' | '/journal' | '/more')
   else router.navigate(path);
 }
 
-/** An imported reading can have any string as `readingId`, so it is encoded. */
 export function getReadingPath(readingId: string): string {
-  return `/readings/${encodeURIComponent(readingId)}`;
+  return `/readings/${readingId}`;
 }
 
 export function openReading(readingId: string): void {

@@ -9,3 +9,8 @@ export function useContentWidth(): number {
   const insets = useSafeAreaInsets();
   return Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * GUTTER;
 }
+
+/** Returns the content width divided by the system font scale, to choose a layout that fits text. */
+export function useFontRelativeWidth(): number {
+  return useContentWidth() / useWindowDimensions().fontScale;
+}

@@ -3,22 +3,19 @@ import { BACKUP_VERSION, type Backup, type JournalCounts } from '@/domain/backup
 import type { Comparison } from '@/domain/comparison';
 import type { DailyRune } from '@/domain/dailyRune';
 import type { Timestamp } from '@/domain/localDate';
-import type { PracticeProgress } from '@/domain/practice';
 import type { FollowUp, Reading } from '@/domain/reading';
-import type { ReviewItem, ReviewSession } from '@/domain/review';
+import type { ReviewSession } from '@/domain/review';
 
 import { getAppState } from './appStateRepository';
+import { COMPARISON_COLUMNS } from './comparisonRepository';
 import { DAILY_RUNE_COLUMNS, parseDailyRuneRow, type DailyRuneRow } from './dailyRuneRepository';
 import { FOLLOW_UP_COLUMNS } from './followUpRepository';
 import { countSavedReadings } from './journalRepository';
+import { listPracticeProgress } from './practiceRepository';
 import { parseReadingRow, READING_COLUMNS, type ReadingRow } from './readingRow';
+import { listReviewItems } from './reviewRepository';
 import { listRuneNotes } from './runeNoteRepository';
 import { selectCount, type SqlExecutor } from './sqlExecutor';
-
-type PracticeProgressRow = Omit<PracticeProgress, 'completed' | 'stepAnswers'> & {
-  completed: number;
-  stepAnswersJson: string;
-};
 
 /**
  * Reads the settings and every collection, the draft included. Records are in insertion order,
@@ -34,8 +31,8 @@ export async function readBackup(
     settings: await getAppState(executor, 'settings'),
     readings: await selectReadings(executor),
     followUps: await selectFollowUps(executor),
-    reviewItems: await selectReviewItems(executor),
-    practiceProgress: await selectPracticeProgress(executor),
+    reviewItems: await listReviewItems(executor),
+    practiceProgress: await listPracticeProgress(executor),
     comparisons: await selectComparisons(executor),
     activity: await selectActivityEvents(executor),
     dailyRunes: await selectDailyRunes(executor),
@@ -65,36 +62,8 @@ function selectFollowUps(executor: SqlExecutor): Promise<FollowUp[]> {
   return executor.getAllAsync(`SELECT ${FOLLOW_UP_COLUMNS} FROM follow_ups ORDER BY rowid`, []);
 }
 
-function selectReviewItems(executor: SqlExecutor): Promise<ReviewItem[]> {
-  return executor.getAllAsync(
-    `SELECT rune_id AS runeId, facet, added_at AS addedAt, last_result AS lastResult,
-       last_reviewed_at AS lastReviewedAt, interval_days AS intervalDays, due_date AS dueDate
-     FROM review_items ORDER BY rowid`,
-    [],
-  );
-}
-
-async function selectPracticeProgress(executor: SqlExecutor): Promise<PracticeProgress[]> {
-  const rows = await executor.getAllAsync<PracticeProgressRow>(
-    `SELECT practice_id AS practiceId, current_step AS currentStep, completed,
-       updated_at AS updatedAt, step_answers_json AS stepAnswersJson
-     FROM practice_progress ORDER BY rowid`,
-    [],
-  );
-  return rows.map(({ stepAnswersJson, ...row }) => ({
-    ...row,
-    completed: row.completed === 1,
-    stepAnswers: JSON.parse(stepAnswersJson),
-  }));
-}
-
 function selectComparisons(executor: SqlExecutor): Promise<Comparison[]> {
-  return executor.getAllAsync(
-    `SELECT id, reading_a_id AS readingAId, reading_b_id AS readingBId, note,
-       created_at AS createdAt
-     FROM comparisons ORDER BY rowid`,
-    [],
-  );
+  return executor.getAllAsync(`SELECT ${COMPARISON_COLUMNS} FROM comparisons ORDER BY rowid`, []);
 }
 
 function selectActivityEvents(executor: SqlExecutor): Promise<ActivityEvent[]> {

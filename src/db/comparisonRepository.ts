@@ -12,7 +12,7 @@ export type ComparisonEntry = Comparison & { readings: ReadingPair };
 /** The sort key of the last comparison of the previous page. */
 export type ComparisonCursor = Pick<Comparison, 'createdAt' | 'id'>;
 
-const COMPARISON_COLUMNS =
+export const COMPARISON_COLUMNS =
   'id, reading_a_id AS readingAId, reading_b_id AS readingBId, note, created_at AS createdAt';
 
 async function attachReadings(

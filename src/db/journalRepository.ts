@@ -2,6 +2,7 @@ import type { LocalDate } from '@/domain/localDate';
 import type { JournalFilter, Reading } from '@/domain/reading';
 import type { RuneId } from '@/domain/rune';
 
+import { DRAFT_ID_SUBQUERY } from './draftIdSubquery';
 import { buildJournalQuery, type JournalCursor } from './journalQuery';
 import { buildPage, PAGE_SIZE, type Page } from './page';
 import { parseReadingRow, READING_COLUMNS, type ReadingRow } from './readingRow';
@@ -50,7 +51,7 @@ export function countSavedReadingsWithRune(executor: SqlExecutor, runeId: RuneId
     executor,
     `SELECT (SELECT count(*) FROM stones WHERE rune_id = ?1) - (
        SELECT count(*) FROM stones
-       WHERE rune_id = ?1 AND reading_id = (SELECT id FROM readings WHERE status = 'in_progress')
+       WHERE rune_id = ?1 AND reading_id = ${DRAFT_ID_SUBQUERY}
      ) AS count`,
     [runeId],
   );

@@ -12,11 +12,15 @@ import {
 
 const DAYS_PER_WEEK = 7;
 
-// Years from 1000 to 8999 keep four digits after calendar arithmetic, so they sort as strings.
-const LOCAL_DATE_PATTERN = /^[1-8]\d{3}-\d{2}-\d{2}$/;
+const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+// Dates sort as strings only while their year has four digits, also after calendar arithmetic.
+const MIN_LOCAL_DATE = '1000-01-01';
+const MAX_LOCAL_DATE = '9000-12-31';
 
 export function isLocalDate(value: unknown): value is LocalDate {
-  return typeof value === 'string' && LOCAL_DATE_PATTERN.test(value) && isValid(parseISO(value));
+  if (typeof value !== 'string' || !LOCAL_DATE_PATTERN.test(value)) return false;
+  return value >= MIN_LOCAL_DATE && value <= MAX_LOCAL_DATE && isValid(parseISO(value));
 }
 
 export function getDayOfMonth(localDate: LocalDate): number {

@@ -15,7 +15,7 @@ export type ReviewItem = {
   addedAt: Timestamp;
   lastResult: ReviewResult | null;
   lastReviewedAt: Timestamp | null;
-  /** Days from the last review to `dueDate`. It is 0 for a new or missed item. */
+  /** Days from the last due review to `dueDate`. It is 0 for a new or missed item. */
   intervalDays: number;
   dueDate: LocalDate;
 };

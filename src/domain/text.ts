@@ -12,6 +12,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
 };
 
+/** More than two lines hold at any content width. */
+const EXCERPT_LENGTH = 320;
+
 /** Returns the length that every input limit applies to. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -42,4 +45,9 @@ export function normalizeForSearch(text: string): string {
 export function parseSearchTerms(query: string): string[] {
   const terms = normalizeForSearch(stripNullCharacters(query)).split(/\s+/);
   return [...new Set(terms)].filter((term) => term !== '');
+}
+
+/** Returns the start of `text` as one paragraph. Laying out all of a long text would slow a list. */
+export function getExcerpt(text: string): string {
+  return text.slice(0, EXCERPT_LENGTH).replace(/\n+/g, ' ');
 }

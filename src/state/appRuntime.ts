@@ -22,6 +22,8 @@ export type Snackbar = {
   message: string;
   /** A snackbar with an action stays until the user dismisses it. */
   action?: { label: string; onPress: () => void };
+  /** For an action that is valid only on the screen where it failed. */
+  isDismissedOnNavigation?: boolean;
 };
 
 /** The services, database and in-memory state of one launch of the app. */

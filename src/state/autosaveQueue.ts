@@ -19,11 +19,15 @@ export type AutosaveQueue = {
   /** Resolves to false when any save fails. */
   flushAllSaves(): Promise<boolean>;
   cancelSave(fieldKey: string): void;
+  /** Also notifies the listeners of `subscribeToCancelAll`, so that each field drops its text. */
   cancelAllSaves(): void;
+  /** Returns the function that unsubscribes. */
+  subscribeToCancelAll(listener: () => void): () => void;
 };
 
 export function createAutosaveQueue(): AutosaveQueue {
   const store = createStore<ReadonlyMap<string, PendingSave>>(() => new Map());
+  const cancelAllListeners = new Set<() => void>();
 
   function setPendingSave(fieldKey: string, pendingSave: PendingSave | null): void {
     const pendingSaves = new Map(store.getState());
@@ -64,7 +68,21 @@ export function createAutosaveQueue(): AutosaveQueue {
 
   function cancelAllSaves(): void {
     for (const fieldKey of store.getState().keys()) cancelSave(fieldKey);
+    for (const listener of cancelAllListeners) listener();
   }
 
-  return { store, scheduleSave, flushSave, flushAllSaves, cancelSave, cancelAllSaves };
+  function subscribeToCancelAll(listener: () => void): () => void {
+    cancelAllListeners.add(listener);
+    return () => cancelAllListeners.delete(listener);
+  }
+
+  return {
+    store,
+    scheduleSave,
+    flushSave,
+    flushAllSaves,
+    cancelSave,
+    cancelAllSaves,
+    subscribeToCancelAll,
+  };
 }

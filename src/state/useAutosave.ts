@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -55,6 +55,15 @@ export function useAutosave({
     setTypedText(null);
   }
 
+  useEffect(
+    () =>
+      runtime.autosaveQueue.subscribeToCancelAll(() => {
+        setTypedText(null);
+        setEditPhase('initial');
+      }),
+    [runtime],
+  );
+
   function countExcessLength(text: string): number {
     return maxLength === undefined ? 0 : Math.max(0, countCodePoints(text) - maxLength);
   }
@@ -88,7 +97,7 @@ export function useAutosave({
     }, [finishEditing, runtime, t]),
   );
 
-  const text = typedText ?? savedText ?? '';
+  const text = typedText ?? pendingSave?.text ?? savedText ?? '';
   return {
     text,
     status: getStatus(pendingSave, editPhase !== 'initial'),

@@ -35,6 +35,7 @@ export function useRetryableAction<Arguments extends unknown[]>(
         showSnackbar(runtime, {
           message: errorMessage ?? t('common.saveFailed'),
           action: { label: t('common.retry'), onPress: () => run(...args) },
+          isDismissedOnNavigation: true,
         });
       })
       .finally(() => {

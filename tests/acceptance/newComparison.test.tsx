@@ -38,7 +38,7 @@ async function fillComparisonForm() {
 
 describe('picking two readings', () => {
   it('searches the journal', async () => {
-    await launchWithTwoReadings('/comparisons/new');
+    await launchWithTwoReadings('/compare');
 
     await enterText('Search your journal', 'restless');
     await advanceTime(200);
@@ -57,7 +57,7 @@ describe('picking two readings', () => {
   });
 
   it('deselects a reading that is picked twice', async () => {
-    await launchWithTwoReadings('/comparisons/new?readingId=cross');
+    await launchWithTwoReadings('/compare?readingId=cross');
 
     await pressButton(/^Should I move house\?, Chosen/);
 
@@ -68,7 +68,7 @@ describe('picking two readings', () => {
     const device = await createDeviceWithTwoReadings();
     await insertReading(device.executor, { id: 'draft', status: 'in_progress' });
 
-    await launchApp(device, `/comparisons/new?readingId=${readingId}`);
+    await launchApp(device, `/compare?readingId=${readingId}`);
 
     expect(screen.getByRole('heading', { name: 'Choose a first reading' })).toBeOnTheScreen();
   });
@@ -77,13 +77,13 @@ describe('picking two readings', () => {
     const device = await createDeviceWithTwoReadings();
     await deleteReading(device.executor, 'three');
 
-    await launchApp(device, '/comparisons/new');
+    await launchApp(device, '/compare');
 
     expect(screen.getByRole('heading', { name: 'It takes two readings' })).toBeOnTheScreen();
   });
 
   it('continues with the preselected reading after a purchase from the lock', async () => {
-    await launchWithTwoReadings('/comparisons/new?readingId=cross', { hasPremium: false });
+    await launchWithTwoReadings('/compare?readingId=cross', { hasPremium: false });
 
     await pressButton('See plans');
     await pressButton('Continue');

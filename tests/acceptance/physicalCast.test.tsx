@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findDraft } from '@/db/draftRepository';
 import { getDigitalDrawCount } from '@/db/drawCounterRepository';
-import { launchApp, pressButton, pressControl } from '@tests/support/testApp';
+import { enterText, launchApp, pressButton, pressControl } from '@tests/support/testApp';
 import { createTestDevice } from '@tests/support/testDevice';
 
 let device;
@@ -77,15 +77,27 @@ describe('a physical cast', () => {
       { runeId: 'isa' },
     ]);
   });
+});
 
-  it('does not count as a digital draw', async () => {
+describe('a complete physical cast', () => {
+  beforeEach(async () => {
     await pressControl('radio', 'Isa');
     await pressButton('Next stone');
     await pressControl('radio', 'Jera');
     await pressButton('Read the stones');
+  });
 
+  it('does not count as a digital draw', async () => {
     await pressButton('Save to journal');
 
     expect(await getDigitalDrawCount(device.executor, '2027-01-09')).toBe(0);
+  });
+
+  it('can be saved under an earlier date', async () => {
+    await enterText('Cast on', '2022-03-04');
+
+    await pressButton('Save to journal');
+
+    expect(screen.getByText('Friday, March 4, 2022')).toBeOnTheScreen();
   });
 });

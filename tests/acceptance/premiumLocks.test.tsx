@@ -145,7 +145,7 @@ describe('a deep link on the free plan', () => {
     await insertReading(device.executor, { id: 'first' });
     await insertReading(device.executor, { id: 'second' });
 
-    await launchApp(device, '/comparisons/new?readingId=first');
+    await launchApp(device, '/compare?readingId=first');
 
     expect(screen.getByText('New comparisons need Premium')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Search your journal')).toBeNull();

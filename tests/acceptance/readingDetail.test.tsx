@@ -121,6 +121,17 @@ describe('deleting a reading', () => {
     ).toBeOnTheScreen();
   });
 
+  it('cannot be retried from another screen after it fails', async () => {
+    device.switches.add('writeFailure');
+    await pressButton('Delete this reading');
+    await pressButton('Delete');
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('does nothing when it is cancelled', async () => {
     await pressButton('Delete this reading');
 

@@ -11,8 +11,8 @@ export function DateTimeField(props: DateTimeInputProps): ReactNode {
     throw new Error('DateTimeField was rendered outside DateTimeInputContext');
 
   return (
-    <View className="min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3">
-      <AppText>{props.label}</AppText>
+    <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3">
+      <AppText variant="bodyStrong">{props.label}</AppText>
       {createElement(inputComponent, props)}
     </View>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/theme/metrics';
@@ -17,6 +17,9 @@ type Props = {
 export function ModalFrame({ label, placement, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isCentered = placement === 'center';
+
+  // A field behind the modal can have focus, and its keyboard would cover the modal's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

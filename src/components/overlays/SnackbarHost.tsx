@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ import { useAnnouncement } from '../useAnnouncement';
 const AUTO_DISMISS_DELAY_MS = 4000;
 
 /** Clears the tab bar, and the main button of a screen without one. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 82;
 
 const styles = StyleSheet.create({ container: { position: 'absolute', left: 0, right: 0 } });
 
@@ -26,6 +27,7 @@ export function SnackbarHost(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
+  const pathname = usePathname();
   const { snackbar } = useStore(runtime.snackbarStore);
 
   useAnnouncement(snackbar?.message ?? null);
@@ -34,6 +36,11 @@ export function SnackbarHost(): ReactNode {
     const timer = setTimeout(() => dismissSnackbar(runtime), AUTO_DISMISS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [runtime, snackbar]);
+
+  useEffect(() => {
+    if (runtime.snackbarStore.getState().snackbar?.isDismissedOnNavigation)
+      dismissSnackbar(runtime);
+  }, [runtime, pathname]);
 
   if (snackbar === null) return null;
   const { message, action } = snackbar;
@@ -50,7 +57,7 @@ export function SnackbarHost(): ReactNode {
     >
       <EnterTransition slideDistance={12}>
         <View className={CONTENT_COLUMN_CLASS}>
-          <View className="min-h-[52px] flex-row items-center rounded-card border border-heroAccent bg-hero pl-4 pr-1">
+          <View className="min-h-[58px] flex-row items-center rounded-card border border-heroAccent bg-hero pl-4 pr-1">
             <AppText role="alert" color="onHero" className="flex-1 py-3">
               {message}
             </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { listRunes } from '@/content/runeCatalog';
 import type { RuneId } from '@/domain/rune';
@@ -8,7 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { AppText, type TextColor } from '../AppText';
 import { Touchable } from '../Touchable';
-import { useContentWidth } from '../useContentWidth';
+import { useFontRelativeWidth } from '../useContentWidth';
 import { RuneGlyph } from './RuneGlyph';
 
 /** The content width that fits the longest rune name in six columns, at a font scale of 1. */
@@ -31,9 +31,7 @@ type Props = {
 export function RunePicker({ selectedRuneId, usedRuneIds = [], onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
-  const columnClass =
-    useContentWidth() / fontScale >= MIN_WIDTH_FOR_SIX_COLUMNS ? 'w-[16.66%]' : 'w-1/4';
+  const columnClass = useFontRelativeWidth() >= MIN_WIDTH_FOR_SIX_COLUMNS ? 'w-[16.66%]' : 'w-1/4';
 
   function getTileState(runeId: RuneId): keyof typeof TILE_STATES {
     if (runeId === selectedRuneId) return 'selected';

@@ -1,17 +1,19 @@
-import { memo, useId, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
+import { Circle, Svg } from 'react-native-svg';
 
 import { RUNE_IDS, type OrientedRune } from '@/domain/rune';
 import { useThemeColors } from '@/theme/themeContext';
 
 import { GlyphPath } from './GlyphPath';
 import { RuneStone } from './RuneStone';
+import { StoneGlow } from './StoneGlow';
 
 const CENTER = 110;
 const OUTER_RADIUS = 108;
 const GLYPH_RADIUS = 93;
 const INNER_RADIUS = 78;
+const GLOW_RADIUS_RATIO = 0.45;
 const STONE_WIDTH_RATIO = 0.41;
 
 type Props = OrientedRune & {
@@ -20,19 +22,12 @@ type Props = OrientedRune & {
 
 /** A stone inside the full rune row, with its own rune highlighted. It is drawn for a hero card. */
 export const RuneRing = memo(function RuneRing({ runeId, reversed, diameter }: Props): ReactNode {
-  const gradientId = useId();
   const { heroAccent } = useThemeColors();
 
   return (
     <View style={{ width: diameter, height: diameter }}>
+      <StoneGlow radius={diameter * GLOW_RADIUS_RATIO} />
       <Svg width={diameter} height={diameter} viewBox={`0 0 ${2 * CENTER} ${2 * CENTER}`}>
-        <Defs>
-          <RadialGradient id={gradientId}>
-            <Stop offset={0.3} stopColor={heroAccent} stopOpacity={0.34} />
-            <Stop offset={1} stopColor={heroAccent} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={CENTER} cy={CENTER} r={GLYPH_RADIUS} fill={`url(#${gradientId})`} />
         {[OUTER_RADIUS, INNER_RADIUS].map((radius) => (
           <Circle
             key={radius}

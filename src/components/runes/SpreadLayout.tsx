@@ -67,7 +67,7 @@ export function SpreadLayout({
 
   return (
     <View
-      className={`items-center justify-center py-3.5 ${CARD_CLASSES.hero} ${className}`}
+      className={`items-center justify-center overflow-hidden py-3.5 ${CARD_CLASSES.hero} ${className}`}
       style={{ paddingHorizontal: HORIZONTAL_PADDING }}
     >
       {caption === 'label' ? (

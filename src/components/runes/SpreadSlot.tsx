@@ -12,7 +12,10 @@ import { Touchable } from '../Touchable';
 import { EmptyPosition } from './EmptyPosition';
 import { RevealedStone } from './RevealedStone';
 import { RuneStone } from './RuneStone';
+import { StoneGlow } from './StoneGlow';
 import { useStoneLabels } from './useStoneLabels';
+
+const GLOW_RADIUS_RATIO = 1.05;
 
 export type SlotInteraction = {
   /** "faceDown" waits to be drawn, "revealing" turns over, and "selected" is being entered. */
@@ -29,15 +32,19 @@ type Props = SlotInteraction & {
 
 /** One position of a `SpreadLayout`. */
 export function SpreadSlot(props: Props): ReactNode {
-  const { position, stone, caption, state, onPress } = props;
+  const { position, stone, stoneWidth, caption, state, onPress } = props;
   const { describePosition } = useStoneLabels();
   const label = describePosition(position, stone);
   const isSelected = state === 'selected';
+  const isBeingDrawn = state === 'faceDown' || state === 'revealing';
   const className = `grow items-center rounded-card border py-1 ${isSelected ? 'border-heroAccent' : 'border-transparent'}`;
   const content = (
     <>
       <View>
-        <SlotStone {...props} />
+        {isBeingDrawn && <StoneGlow radius={stoneWidth * GLOW_RADIUS_RATIO} />}
+        <View>
+          <SlotStone {...props} />
+        </View>
         {caption === 'number' && stone !== undefined && <NumberBadge number={position.index + 1} />}
       </View>
       {caption === 'label' && <SlotLabel {...props} />}

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PagedQuery } from '@/state/usePagedQuery';
@@ -30,6 +31,8 @@ export function PagedList<Item>({
   bottomClearance = 0,
 }: Props<Item>): ReactNode {
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const items = query.data ?? [];
 
   function loadNextPage(): void {
@@ -39,6 +42,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/screen/Screen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -35,7 +36,7 @@ export function ImportProgress({ phase, fraction }: Props): ReactNode {
           {fraction === undefined ? (
             <ActivityIndicator aria-label={title} size="large" color={accent} />
           ) : (
-            <ProgressBar label={title} percentage={Math.round(fraction * 100)} />
+            <PercentageBar label={title} percentage={Math.round(fraction * 100)} />
           )}
         </View>
       </View>
@@ -43,12 +44,12 @@ export function ImportProgress({ phase, fraction }: Props): ReactNode {
   );
 }
 
-type ProgressBarProps = {
+type PercentageBarProps = {
   label: string;
   percentage: number;
 };
 
-function ProgressBar({ label, percentage }: ProgressBarProps): ReactNode {
+function PercentageBar({ label, percentage }: PercentageBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -60,9 +61,7 @@ function ProgressBar({ label, percentage }: ProgressBarProps): ReactNode {
       aria-valuenow={percentage}
       className="w-60 gap-2.5"
     >
-      <View className="h-1.5 overflow-hidden rounded-full bg-border">
-        <View className="h-full rounded-full bg-accent" style={{ width: `${percentage}%` }} />
-      </View>
+      <ProgressBar fraction={percentage / 100} />
       <AppText variant="captionStrong" color="accent" className="text-center">
         {t('backup.import.percentage', { percentage })}
       </AppText>

@@ -1,19 +1,16 @@
 import { z } from 'zod';
 
+import { isLocalDate } from '@/domain/calendar';
 import { stripNullCharacters, toOptionalText } from '@/domain/text';
 
-// Dates sort as strings only while their year has four digits, also after date arithmetic.
-const MIN_LOCAL_DATE = '1000-01-01';
-const MAX_LOCAL_DATE = '9000-12-31';
+// Timestamps sort as strings only while their year has four digits.
 const MIN_INSTANT = new Date('1970-01-01T00:00:00Z');
 const MAX_INSTANT = new Date('9000-01-01T00:00:00Z');
 
 /** An id becomes a route segment, so it has no character that a URL reserves. */
 export const idSchema = z.string().regex(/^[\w-]{1,100}$/);
 
-export const localDateSchema = z.iso
-  .date()
-  .refine((localDate) => localDate >= MIN_LOCAL_DATE && localDate <= MAX_LOCAL_DATE);
+export const localDateSchema = z.string().refine(isLocalDate);
 
 /** Accepts any offset and precision, and outputs the `toISOString` form, which sorts as a string. */
 export const timestampSchema = z

@@ -2,9 +2,7 @@ import { eraseJournalData, truncateWriteAheadLog } from '@/db/backupErase';
 import { importBackup } from '@/db/backupImport';
 import type { Backup } from '@/domain/backup';
 import { reloadStoredState, type AppRuntime } from '@/state/appRuntime';
-import { commitAutosave, refetchStaleQueries, type WriteTask } from '@/state/databaseWrites';
-
-import { waitForPaint } from './waitForPaint';
+import { commitAutosave, type WriteTask } from '@/state/databaseWrites';
 
 /**
  * Runs `task` in a transaction. It first cancels the pending saves, which could otherwise write
@@ -28,10 +26,7 @@ async function commitReplacement(runtime: AppRuntime, task: WriteTask<void>): Pr
 export async function reloadJournal(runtime: AppRuntime): Promise<void> {
   await reloadStoredState(runtime);
 
-  // One frame without results unmounts the text fields, which would keep their unsaved text.
-  for (const query of runtime.queryClient.getQueryCache().getAll()) query.reset();
-  await waitForPaint();
-  refetchStaleQueries(runtime);
+  await runtime.queryClient.resetQueries();
 }
 
 /** Stores `backup`. A rejection means that nothing changed. Call `reloadJournal` afterwards. */

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { goBack } from '@/components/navigation';
 import { Dialog } from '@/components/overlays/Dialog';
-import { CONTENT_COLUMN_CLASS } from '@/components/screen/ScreenFrame';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { FlowHeader } from '@/components/screen/FlowHeader';
 import { StepProgress } from '@/components/StepProgress';
 import { getSpread } from '@/content/spreadCatalog';
 import type { Reading } from '@/domain/reading';
@@ -34,9 +32,8 @@ export function CastHeader({ draft, step }: Props): ReactNode {
   });
 
   return (
-    <View className="pb-4">
-      <ScreenHeader
-        leaveIcon="close"
+    <>
+      <FlowHeader
         title={getSpread(draft.spreadId).names[language]}
         actions={
           <IconButton
@@ -47,10 +44,10 @@ export function CastHeader({ draft, step }: Props): ReactNode {
             onPress={() => setIsConfirmingDiscard(true)}
           />
         }
+        progress={
+          <StepProgress stepNumber={CAST_STEPS.indexOf(step) + 1} stepCount={CAST_STEPS.length} />
+        }
       />
-      <View className={CONTENT_COLUMN_CLASS}>
-        <StepProgress stepNumber={CAST_STEPS.indexOf(step) + 1} stepCount={CAST_STEPS.length} />
-      </View>
       {isConfirmingDiscard && (
         <Dialog
           title={t('cast.discard.title')}
@@ -61,6 +58,6 @@ export function CastHeader({ draft, step }: Props): ReactNode {
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -9,24 +9,28 @@ import { SpreadLayout } from '@/components/runes/SpreadLayout';
 import { Screen } from '@/components/screen/Screen';
 import { useHaptics } from '@/components/useHaptics';
 import { getSpread } from '@/content/spreadCatalog';
+import type { LocalDate } from '@/domain/localDate';
 import { useRuntime } from '@/state/runtimeContext';
 import { showSnackbar } from '@/state/snackbar';
-import { useDraft } from '@/state/storeHooks';
+import { useDraft, useToday } from '@/state/storeHooks';
 import { useRetryableAction } from '@/state/useRetryableAction';
 
 import { saveDraftToJournal } from './castActions';
 import { CastHeader } from './CastHeader';
 import type { CastStepProps } from './castSteps';
 import { DraftQuestion } from './DraftQuestion';
+import { PhysicalCastRows } from './PhysicalCastRows';
 
 export function ResultsStep({ draft, goToStep }: CastStepProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const playHaptic = useHaptics();
+  const today = useToday();
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const isAlreadySaved = useDraft() === null;
 
   const saveReading = useRetryableAction(async () => {
-    await saveDraftToJournal(runtime, draft.id);
+    await saveDraftToJournal(runtime, draft.id, pickedDate);
     playHaptic('success');
     showSnackbar(runtime, { message: t('cast.results.saved') });
     router.replace(getReadingPath(draft.id));
@@ -46,11 +50,11 @@ export function ResultsStep({ draft, goToStep }: CastStepProps): ReactNode {
       <DraftQuestion question={draft.question} />
       <SpreadLayout spread={getSpread(draft.spreadId)} stones={draft.stones} />
       {draft.mode === 'physical' && (
-        <Button
-          variant="text"
-          label={t('cast.physical.correct')}
-          onPress={() => goToStep('stones')}
-          className="-my-2"
+        <PhysicalCastRows
+          stones={draft.stones}
+          localDate={pickedDate ?? today}
+          onChangeDate={setPickedDate}
+          onCorrectStones={() => goToStep('stones')}
         />
       )}
       <InterpretationList reading={draft} />

@@ -3,6 +3,7 @@ import { deleteDraft, finalizeDraft, findDraft, saveDraft } from '@/db/draftRepo
 import { getDigitalDrawCount, incrementDigitalDrawCount } from '@/db/drawCounterRepository';
 import { canDrawDigitally, createDraft, findEmptyPositionIndex, setStone } from '@/domain/cast';
 import { drawRune } from '@/domain/draw';
+import type { LocalDate } from '@/domain/localDate';
 import type { Reading, Stone } from '@/domain/reading';
 import type { SpreadId } from '@/domain/spread';
 import type { AppRuntime } from '@/state/appRuntime';
@@ -45,8 +46,15 @@ export async function discardDraft(runtime: AppRuntime): Promise<void> {
   runtime.castStore.setState({ draft: null, unsavedStone: null });
 }
 
-export async function saveDraftToJournal(runtime: AppRuntime, draftId: string): Promise<void> {
-  await commitWrite(runtime, (executor, context) => finalizeDraft(executor, draftId, context));
+/** Saves the draft under `localDate`, or under the current date when it is null. */
+export async function saveDraftToJournal(
+  runtime: AppRuntime,
+  draftId: string,
+  localDate: LocalDate | null,
+): Promise<void> {
+  await commitWrite(runtime, (executor, context) =>
+    finalizeDraft(executor, draftId, { ...context, localDate: localDate ?? context.localDate }),
+  );
   runtime.castStore.setState({ draft: null, unsavedStone: null });
 }
 

@@ -12,15 +12,13 @@ import { getReadingTitle } from '@/content/readingTitle';
 import type { ComparisonEntry } from '@/db/comparisonRepository';
 import { countSharedRunes } from '@/domain/comparison';
 import { toLocalDate } from '@/domain/localDate';
+import { getExcerpt } from '@/domain/text';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useClockState } from '@/state/storeHooks';
 import { useDateFormatter } from '@/state/useDateFormatter';
 
 import { getComparisonHref } from './comparisonHref';
 import { ReadingSummary } from './ReadingSummary';
-
-/** More than two lines hold at any width. Laying out a whole long note would slow scrolling. */
-const EXCERPT_LENGTH = 320;
 
 type Props = {
   entry: ComparisonEntry;
@@ -55,7 +53,7 @@ export function ComparisonCard({ entry, onDelete }: Props): ReactNode {
         <ReadingSummary reading={laterReading} />
         {entry.note !== '' && (
           <AppText color="textMuted" numberOfLines={2}>
-            {entry.note.slice(0, EXCERPT_LENGTH).replace(/\n+/g, ' ')}
+            {getExcerpt(entry.note)}
           </AppText>
         )}
         <View className="items-start">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +13,9 @@ import { createReadingPair } from '@/domain/comparison';
 import type { Reading } from '@/domain/reading';
 import { stripNullCharacters, toOptionalText } from '@/domain/text';
 import { commitWrite } from '@/state/databaseWrites';
-import { checkPremiumAccess } from '@/state/premiumAccess';
 import { useRuntime } from '@/state/runtimeContext';
 import { dismissSnackbar, showSnackbar } from '@/state/snackbar';
-import { useRetryableAction } from '@/state/useRetryableAction';
+import { usePremiumAction } from '@/state/usePremiumAction';
 
 import { ComparisonView } from './view/ComparisonView';
 
@@ -47,11 +45,7 @@ export function ComparisonForm({
   // With a stable pair, a keystroke in the note does not re-render the stones.
   const readings = useMemo(() => createReadingPair(readingA, readingB), [readingA, readingB]);
 
-  const saveComparison = useRetryableAction(async () => {
-    if (!checkPremiumAccess(runtime)) {
-      router.navigate('/plans');
-      return;
-    }
+  const saveComparison = usePremiumAction(async () => {
     const [earlierReading, laterReading] = readings;
     const comparison = {
       readingAId: earlierReading.id,

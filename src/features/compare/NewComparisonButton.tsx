@@ -7,10 +7,6 @@ import { Button } from '@/components/Button';
 export function NewComparisonButton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Button
-      icon="plus"
-      label={t('compare.create')}
-      onPress={() => router.navigate('/comparisons/new')}
-    />
+    <Button icon="plus" label={t('compare.create')} onPress={() => router.navigate('/compare')} />
   );
 }

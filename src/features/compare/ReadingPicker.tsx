@@ -13,10 +13,8 @@ import { CONTENT_COLUMN_CLASS, ScreenFrame } from '@/components/screen/ScreenFra
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { countSavedReadings } from '@/db/journalRepository';
 import { EMPTY_JOURNAL_FILTER, type Reading } from '@/domain/reading';
-import { ReadingCard, useJournalPages } from '@/features/journal';
-import { useDatabaseQuery } from '@/state/useDatabaseQuery';
+import { ReadingCard, useJournalPages, useSavedReadingCount } from '@/features/journal';
 
 import { ReadingSummary } from './ReadingSummary';
 
@@ -30,7 +28,7 @@ export function ReadingPicker({ firstReading, onToggleReading }: Props): ReactNo
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const query = useJournalPages({ ...EMPTY_JOURNAL_FILTER, searchQuery });
-  const { data: readingCount } = useDatabaseQuery(['savedReadingCount'], countSavedReadings);
+  const readingCount = useSavedReadingCount();
   const header = <ScreenHeader title={t('compare.create')} />;
 
   if (readingCount !== undefined && readingCount < 2) {

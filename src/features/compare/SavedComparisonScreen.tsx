@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,13 +32,7 @@ export function SavedComparisonScreen(): ReactNode {
 
 function SavedComparison({ entry }: { entry: ComparisonEntry }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-
-  // A failed deletion can be retried from its snackbar, after the user has left this screen.
-  function closeIfFocused(): void {
-    if (navigation.isFocused()) goBack();
-  }
 
   const deleteButton = (
     <IconButton
@@ -71,7 +65,7 @@ function SavedComparison({ entry }: { entry: ComparisonEntry }): ReactNode {
         <DeleteComparisonDialog
           comparisonId={entry.id}
           onClose={() => setIsConfirmingDelete(false)}
-          onDeleted={closeIfFocused}
+          onDeleted={goBack}
         />
       )}
     </Screen>

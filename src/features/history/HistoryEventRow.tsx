@@ -85,7 +85,7 @@ function useRowContent(event: HistoryEvent): RowContent {
       return {
         title: t('history.events.compare'),
         subtitle: event.readings.map((reading) => getReadingTitle(reading, language)).join(' · '),
-        path: `/comparisons/${encodeURIComponent(event.comparisonId)}`,
+        path: `/comparisons/${event.comparisonId}`,
       };
   }
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
 
 import { useNumberFormatter } from './useNumberFormatter';
@@ -43,12 +44,7 @@ export function RankingRow({
             {formatNumber(readingCount)}
           </AppText>
         </View>
-        <View className="h-1 rounded-full bg-surfaceMuted">
-          <View
-            className="h-1 min-w-1 rounded-full bg-accent"
-            style={{ width: `${(100 * readingCount) / maxReadingCount}%` }}
-          />
-        </View>
+        <ProgressBar fraction={readingCount / maxReadingCount} />
       </View>
       <Icon name="chevron-right" />
     </Touchable>

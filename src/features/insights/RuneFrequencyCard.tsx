@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CARD_CLASSES } from '@/components/Card';
-import { useContentWidth } from '@/components/useContentWidth';
+import { useFontRelativeWidth } from '@/components/useContentWidth';
 import { getMaxReadingCount, type Insights } from '@/domain/insights';
 
 import { RuneFrequencyTile } from './RuneFrequencyTile';
@@ -24,8 +24,7 @@ function getColumnClass(availableWidth: number): string {
 
 export function RuneFrequencyCard({ insights }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const columnClass = getColumnClass(useContentWidth() / fontScale);
+  const columnClass = getColumnClass(useFontRelativeWidth());
   const { runes, readingCount, stoneCount } = insights;
   const maxReadingCount = getMaxReadingCount(runes);
 

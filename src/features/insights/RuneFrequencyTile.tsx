@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
-import { useId, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { RuneGlyph } from '@/components/runes/RuneGlyph';
 import { RuneStone } from '@/components/runes/RuneStone';
+import { StoneGlow } from '@/components/runes/StoneGlow';
 import { Touchable } from '@/components/Touchable';
 import { getRune } from '@/content/runeCatalog';
 import type { RuneUsage } from '@/domain/insights';
 import { useLanguage } from '@/i18n/useLanguage';
 import { getStoneHeight } from '@/theme/stoneArtwork';
-import { useThemeColors } from '@/theme/themeContext';
 
 import { useNumberFormatter } from './useNumberFormatter';
 
@@ -52,7 +51,7 @@ export function RuneFrequencyTile({ usage, maxReadingCount }: Props): ReactNode 
           </View>
         ) : (
           <>
-            <StoneGlow intensity={countRatio ** 2} />
+            <StoneGlow radius={GLOW_RADIUS} intensity={countRatio ** 2} />
             <View>
               <RuneStone runeId={runeId} width={stoneWidth} />
             </View>
@@ -71,26 +70,5 @@ export function RuneFrequencyTile({ usage, maxReadingCount }: Props): ReactNode 
         {formatNumber(readingCount)}
       </AppText>
     </Touchable>
-  );
-}
-
-/** `intensity` is from 0 to 1. The glow overlaps adjacent tiles, so it takes no touches. */
-function StoneGlow({ intensity }: { intensity: number }): ReactNode {
-  const gradientId = useId();
-  const { heroAccent } = useThemeColors();
-
-  return (
-    <View className="pointer-events-none absolute">
-      <Svg width={2 * GLOW_RADIUS} height={2 * GLOW_RADIUS}>
-        <Defs>
-          <RadialGradient id={gradientId}>
-            <Stop offset={0.25} stopColor={heroAccent} stopOpacity={0.45 * intensity} />
-            <Stop offset={0.65} stopColor={heroAccent} stopOpacity={0.12 * intensity} />
-            <Stop offset={1} stopColor={heroAccent} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={GLOW_RADIUS} cy={GLOW_RADIUS} r={GLOW_RADIUS} fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
   );
 }

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CARD_CLASSES } from '@/components/Card';
 import { RuneStone } from '@/components/runes/RuneStone';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
-import { useContentWidth } from '@/components/useContentWidth';
+import { useFontRelativeWidth } from '@/components/useContentWidth';
 import type { Rune } from '@/content/schemas';
 import type { AettNumber } from '@/domain/rune';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -24,9 +24,7 @@ type Props = {
 export function AettSection({ aett, runes }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
-  const columnClass =
-    useContentWidth() / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 'w-1/4' : 'w-1/2';
+  const columnClass = useFontRelativeWidth() >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 'w-1/4' : 'w-1/2';
 
   if (runes.length === 0) return null;
   return (

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { IconButton } from '@/components/IconButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useRuntime } from '@/state/runtimeContext';
 import { useRetryableAction } from '@/state/useRetryableAction';
-import { useThemeColors } from '@/theme/themeContext';
 
 type Props = {
   label: string;
@@ -17,7 +14,6 @@ type Props = {
 
 export function SharePdfButton({ label, onShare }: Props): ReactNode {
   const { t } = useTranslation();
-  const colors = useThemeColors();
   const { autosaveQueue } = useRuntime();
 
   const { run, isPending } = useRetryableAction(async () => {
@@ -28,18 +24,12 @@ export function SharePdfButton({ label, onShare }: Props): ReactNode {
   useAnnouncement(isPending ? t('pdf.preparing') : null);
 
   return (
-    <Touchable
+    <IconButton
+      icon="export-variant"
+      iconSize={22}
       label={label}
+      isBusy={isPending}
       onPress={run}
-      disabled={isPending}
-      aria-busy={isPending}
-      className="h-11 w-11 items-center justify-center"
-    >
-      {isPending ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <Icon name="export-variant" color="text" />
-      )}
-    </Touchable>
+    />
   );
 }

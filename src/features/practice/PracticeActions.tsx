@@ -12,10 +12,10 @@ import { commitWrite, type WriteTask } from '@/state/databaseWrites';
 import { usePremiumAccess } from '@/state/premiumAccess';
 import { useRuntime } from '@/state/runtimeContext';
 import { showSnackbar } from '@/state/snackbar';
+import { usePremiumAction } from '@/state/usePremiumAction';
 import { useRetryableAction } from '@/state/useRetryableAction';
 
 import { getAnswerFieldKey } from './practiceSteps';
-import { usePremiumAction } from './usePremiumAction';
 
 type Props = {
   practiceId: PracticeId;

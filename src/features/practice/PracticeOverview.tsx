@@ -20,9 +20,9 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { commitWrite } from '@/state/databaseWrites';
 import { usePremiumAccess } from '@/state/premiumAccess';
 import { useRuntime } from '@/state/runtimeContext';
+import { usePremiumAction } from '@/state/usePremiumAction';
 
 import { PracticeCover } from './PracticeCover';
-import { usePremiumAction } from './usePremiumAction';
 
 type Props = {
   practiceId: PracticeId;

@@ -6,9 +6,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EnterTransition } from '@/components/EnterTransition';
 import { IconButton } from '@/components/IconButton';
+import { FlowHeader } from '@/components/screen/FlowHeader';
 import { Screen } from '@/components/screen/Screen';
-import { CONTENT_COLUMN_CLASS } from '@/components/screen/ScreenFrame';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { StepProgress } from '@/components/StepProgress';
 import { useHaptics } from '@/components/useHaptics';
 import { getPractice } from '@/content/practiceCatalog';
@@ -18,12 +17,12 @@ import { isLastStep } from '@/domain/practiceProgress';
 import { useLanguage } from '@/i18n/useLanguage';
 import { commitWrite } from '@/state/databaseWrites';
 import { useRuntime } from '@/state/runtimeContext';
+import { usePremiumAction } from '@/state/usePremiumAction';
 
 import { AnswerField } from './AnswerField';
 import { getAnswerFieldKey } from './practiceSteps';
 import { StepContent } from './StepContent';
 import { useIsEntering } from './useIsEntering';
-import { usePremiumAction } from './usePremiumAction';
 
 type Props = {
   progress: PracticeProgress;
@@ -56,23 +55,18 @@ export function StepPage({ progress, stepIndex, onSelectStep, onShowAnswers }: P
   });
 
   const header = (
-    <View className="pb-4">
-      <ScreenHeader
-        leaveIcon="close"
-        title={getPractice(practiceId).names[language]}
-        actions={
-          <IconButton
-            icon="notebook-outline"
-            iconSize={22}
-            label={t('practice.answers.title')}
-            onPress={onShowAnswers}
-          />
-        }
-      />
-      <View className={CONTENT_COLUMN_CLASS}>
-        <StepProgress stepNumber={stepIndex + 1} stepCount={PRACTICE_STEP_COUNT} />
-      </View>
-    </View>
+    <FlowHeader
+      title={getPractice(practiceId).names[language]}
+      actions={
+        <IconButton
+          icon="notebook-outline"
+          iconSize={22}
+          label={t('practice.answers.title')}
+          onPress={onShowAnswers}
+        />
+      }
+      progress={<StepProgress stepNumber={stepIndex + 1} stepCount={PRACTICE_STEP_COUNT} />}
+    />
   );
 
   const footer = (

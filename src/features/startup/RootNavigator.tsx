@@ -31,6 +31,7 @@ export function RootNavigator(): ReactNode {
     >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="casting" options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="review/session" options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="plans" options={SLIDE_UP_OPTIONS} />
     </Stack>
   );

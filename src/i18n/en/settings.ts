@@ -5,7 +5,7 @@ export const settings = {
     plans: 'Plans and status',
     links: {
       history: { title: 'History', summary: 'Your practice, day by day' },
-      insights: { title: 'Insights', summary: 'The runes that keep coming back' },
+      insights: { title: 'Insights', summary: 'Your journal in figures' },
       tags: { title: 'Tags', summary: 'Keep your subjects in order' },
       comparisons: { title: 'Comparisons', summary: 'Two readings side by side' },
       review: { title: 'Review', summary: 'Learn names and themes by heart' },

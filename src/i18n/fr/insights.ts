@@ -1,7 +1,7 @@
 import type { insights as englishMessages } from '../en/insights';
 
 export const insights: typeof englishMessages = {
-  title: 'Tendances',
+  title: 'Statistiques',
   number: '{{value, number}}',
   period: 'Période',
   periods: { thirtyDays: '30 jours', year: 'Un an', allTime: 'Tout' },

@@ -7,7 +7,7 @@ export const settings: typeof englishMessages = {
     plans: 'Formules et statut',
     links: {
       history: { title: 'Historique', summary: 'Votre pratique, jour après jour' },
-      insights: { title: 'Tendances', summary: 'Les runes qui reviennent' },
+      insights: { title: 'Statistiques', summary: 'Votre journal en chiffres' },
       tags: { title: 'Étiquettes', summary: 'Vos sujets, bien rangés' },
       comparisons: { title: 'Comparaisons', summary: 'Deux tirages côte à côte' },
       review: { title: 'Révision', summary: 'Retenir noms et thèmes' },

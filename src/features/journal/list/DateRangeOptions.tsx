@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldError } from '@/components/fields/FieldError';
+import { getYearRange } from '@/domain/calendar';
 import { getTrailingDateRange, getYear, type DateRange } from '@/domain/localDate';
 import { useToday } from '@/state/storeHooks';
 
@@ -38,11 +39,7 @@ export function DateRangeOptions({ selectedRange, onSelect }: Props): ReactNode 
           />
         ))}
         {[currentYear, currentYear - 1].map((year) => (
-          <Chip
-            key={year}
-            label={String(year)}
-            onPress={() => onSelect({ startDate: `${year}-01-01`, endDate: `${year}-12-31` })}
-          />
+          <Chip key={year} label={String(year)} onPress={() => onSelect(getYearRange(year))} />
         ))}
       </View>
       <Card className="py-2">

@@ -9,12 +9,11 @@ import { ScreenFrame } from '@/components/screen/ScreenFrame';
 import { ScreenTitle } from '@/components/screen/ScreenTitle';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Touchable } from '@/components/Touchable';
-import { countSavedReadings } from '@/db/journalRepository';
 import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
 import { ShareJournalPdfButton } from '@/features/pdf';
-import { useDatabaseQuery } from '@/state/useDatabaseQuery';
 
 import { JournalList } from './JournalList';
+import { useSavedReadingCount } from './useSavedReadingCount';
 
 const FLOATING_BUTTON_CLEARANCE = 64;
 const FLOATING_BUTTON_STYLE = { boxShadow: '0 3px 10px rgba(0, 0, 0, 0.28)' };
@@ -22,7 +21,7 @@ const FLOATING_BUTTON_STYLE = { boxShadow: '0 3px 10px rgba(0, 0, 0, 0.28)' };
 export function JournalScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
-  const { data: readingCount } = useDatabaseQuery(['savedReadingCount'], countSavedReadings);
+  const readingCount = useSavedReadingCount();
   const startCast = { label: t('cast.start'), onPress: () => goToTab('/cast') };
 
   const title = (

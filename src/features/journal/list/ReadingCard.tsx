@@ -10,12 +10,11 @@ import { Touchable } from '@/components/Touchable';
 import { getReadingTitle } from '@/content/readingTitle';
 import { getSpread } from '@/content/spreadCatalog';
 import type { JournalEntry } from '@/db/journalRepository';
+import { getExcerpt } from '@/domain/text';
 import { capitalizeFirstLetter } from '@/i18n/dateFormat';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useDateFormatter } from '@/state/useDateFormatter';
 
-/** More than two lines hold at any width. Laying out a whole long reflection would slow scrolling. */
-const EXCERPT_LENGTH = 320;
 const MAX_VISIBLE_TAG_COUNT = 3;
 
 type Props = {
@@ -63,7 +62,7 @@ export const ReadingCard = memo(function ReadingCard({
       <StoneRow stones={entry.stones} />
       {entry.reflection !== null && (
         <AppText color="textMuted" numberOfLines={2}>
-          {entry.reflection.slice(0, EXCERPT_LENGTH).replace(/\n+/g, ' ')}
+          {getExcerpt(entry.reflection)}
         </AppText>
       )}
       <ReadingBadges entry={entry} />

@@ -55,7 +55,7 @@ export function ReadingActions({ readingId }: Props): ReactNode {
         <ListRow
           leading={<IconCircle icon="compare-horizontal" />}
           title={t('reading.compare')}
-          onPress={() => router.navigate({ pathname: '/comparisons/new', params: { readingId } })}
+          onPress={() => router.navigate({ pathname: '/compare', params: { readingId } })}
         />
         <ListRow
           leading={<IconCircle icon="trash-can-outline" isDestructive />}

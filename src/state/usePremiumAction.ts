@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { checkPremiumAccess } from '@/state/premiumAccess';
-import { useRuntime } from '@/state/runtimeContext';
-import { useRetryableAction, type RetryableAction } from '@/state/useRetryableAction';
+import { checkPremiumAccess } from './premiumAccess';
+import { useRuntime } from './runtimeContext';
+import { useRetryableAction, type RetryableAction } from './useRetryableAction';
 
 /** A `useRetryableAction` that opens the plans instead of running `action` without Premium. */
 export function usePremiumAction(action: () => Promise<void>): RetryableAction<[]> {
