@@ -16,6 +16,7 @@ import {
   buildReviewItemRow,
   buildReviewSessionRow,
   buildRuneNoteRow,
+  buildSearchTextRow,
   buildTagRows,
 } from './backupRows';
 import { insertRows } from './insertRows';
@@ -111,11 +112,12 @@ async function insertReadings(
 
   for (let startIndex = 0; startIndex < readings.length; startIndex += READINGS_PER_BATCH) {
     const batch = readings.slice(startIndex, startIndex + READINGS_PER_BATCH);
-    const readingRows = batch.map((reading) =>
-      buildReadingRow(reading, followUpsByReadingId.get(reading.id) ?? []),
+    const searchTextRows = batch.map((reading) =>
+      buildSearchTextRow(reading, followUpsByReadingId.get(reading.id) ?? []),
     );
     const stoneRows = batch.flatMap((reading) => buildStoneRows(reading.id, reading.stones));
-    await insertRows(executor, 'readings', readingRows);
+    await insertRows(executor, 'readings', batch.map(buildReadingRow));
+    await insertRows(executor, 'search_texts', searchTextRows);
     await insertRows(executor, 'stones', stoneRows);
     await insertRows(executor, 'reading_tags', batch.flatMap(buildReadingTagRows));
     onProgress?.((startIndex + batch.length) / readings.length);

@@ -9,12 +9,11 @@ import { getTagKey } from '@/domain/tag';
 import { normalizeForSearch } from '@/domain/text';
 import type { SqlValue } from '@/services/sqlConnection';
 
-import { buildSearchText } from './searchText';
+import { buildSearchColumns } from './searchText';
 
 type TableRow = Record<string, SqlValue>;
 
-/** `followUps` are those of `reading`. Their texts are part of its search text. */
-export function buildReadingRow(reading: Reading, followUps: readonly FollowUp[]): TableRow {
+export function buildReadingRow(reading: Reading): TableRow {
   return {
     id: reading.id,
     created_at: reading.createdAt,
@@ -25,14 +24,23 @@ export function buildReadingRow(reading: Reading, followUps: readonly FollowUp[]
     status: reading.status,
     revisit_on: reading.revisitOn,
     revisit_done: Number(reading.revisitDone),
-    search_text: buildSearchText([
+    question: reading.question,
+    reflection: reading.reflection,
+  };
+}
+
+/** `followUps` are those of `reading`. */
+export function buildSearchTextRow(reading: Reading, followUps: readonly FollowUp[]): TableRow {
+  return {
+    local_date: reading.localDate,
+    created_at: reading.createdAt,
+    reading_id: reading.id,
+    ...buildSearchColumns([
       reading.question,
       reading.reflection,
       ...reading.stones.map((stone) => stone.note),
       ...followUps.map((followUp) => followUp.text),
     ]),
-    question: reading.question,
-    reflection: reading.reflection,
   };
 }
 

@@ -3,6 +3,13 @@ import type { SqlConnection } from '@/services/sqlConnection';
 import { MIGRATIONS } from './migrations';
 import type { SqlExecutor } from './sqlExecutor';
 
+// A negative `cache_size` is in KiB. The default of 2 MB is too small for the indexes of an import.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -16000;`;
+
 export type DatabaseTask<Result> = (executor: SqlExecutor) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A task that calls these methods deadlocks. */
@@ -24,9 +31,7 @@ export class UnsupportedSchemaVersionError extends Error {
 export async function initializeDatabase(connection: SqlConnection): Promise<Database> {
   const database = createQueuedDatabase(connection);
   try {
-    await connection.execAsync(
-      'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;',
-    );
+    await connection.execAsync(CONNECTION_PRAGMAS);
     await applyMigrations(database);
     return database;
   } catch (error) {

@@ -3,15 +3,11 @@ import { getTagKey } from '@/domain/tag';
 import { parseSearchTerms } from '@/domain/text';
 import type { SqlValue } from '@/services/sqlConnection';
 
-import { buildContainsPattern } from './searchText';
+import { buildSearchCondition } from './searchCondition';
+import type { SqlFragment } from './sqlExecutor';
 
 /** The sort key of the last reading of the previous page. */
 export type JournalCursor = Pick<Reading, 'localDate' | 'createdAt' | 'id'>;
-
-type SqlFragment = {
-  sql: string;
-  parameters: SqlValue[];
-};
 
 /** The tables to read, and the indexed columns that give their rows in journal order. */
 type JournalSource = {
@@ -19,33 +15,39 @@ type JournalSource = {
   sortColumns: [localDate: string, createdAt: string, id: string];
 };
 
-const ALL_READINGS: JournalSource = {
-  tables: 'readings',
-  sortColumns: ['readings.local_date', 'readings.created_at', 'readings.id'],
-};
-
-// CROSS JOIN makes SQLite scan reading_tags first, in the order of its index.
-const TAGGED_READINGS: JournalSource = {
-  tables: 'reading_tags AS tagged CROSS JOIN readings ON readings.id = tagged.reading_id',
-  sortColumns: ['tagged.local_date', 'tagged.created_at', 'tagged.reading_id'],
-};
-
 const HAS_RUNE = 'EXISTS (SELECT 1 FROM stones WHERE rune_id = ? AND reading_id = readings.id)';
 
-const MATCHES_TERM = `(
-  readings.search_text GLOB ?
-  OR readings.id IN (
-    SELECT reading_id FROM reading_tags
-    WHERE tag_key IN (SELECT tag_key FROM tags WHERE tags.search_text GLOB ?)
-  )
-)`;
+function getJournalSource(hasTag: boolean, hasSearchTerms: boolean): JournalSource {
+  const filterTables: string[] = [];
+  if (hasTag) filterTables.push('reading_tags');
+  if (hasSearchTerms) filterTables.push('search_texts');
+
+  const [firstTable] = filterTables;
+  if (firstTable === undefined) {
+    return {
+      tables: 'readings',
+      sortColumns: ['readings.local_date', 'readings.created_at', 'readings.id'],
+    };
+  }
+  // CROSS JOIN fixes the order of the loops, so `readings` is read only for a matching row.
+  const filterJoin = filterTables.join(' NATURAL CROSS JOIN ');
+  return {
+    tables: `${filterJoin} CROSS JOIN readings ON readings.id = ${firstTable}.reading_id`,
+    sortColumns: [
+      `${firstTable}.local_date`,
+      `${firstTable}.created_at`,
+      `${firstTable}.reading_id`,
+    ],
+  };
+}
 
 /** Builds the FROM, WHERE and ORDER BY clauses for the readings that match `filter` after `cursor`. */
 export function buildJournalQuery(
   filter: JournalFilter,
   cursor: JournalCursor | null,
 ): SqlFragment {
-  const { tables, sortColumns } = filter.tag === null ? ALL_READINGS : TAGGED_READINGS;
+  const terms = parseSearchTerms(filter.searchQuery);
+  const { tables, sortColumns } = getJournalSource(filter.tag !== null, terms.length > 0);
   const [dateColumn] = sortColumns;
   const conditions = [`readings.status = 'saved'`];
   const parameters: SqlValue[] = [];
@@ -55,7 +57,7 @@ export function buildJournalQuery(
     parameters.push(...values);
   }
 
-  if (filter.tag !== null) addCondition('tagged.tag_key = ?', getTagKey(filter.tag));
+  if (filter.tag !== null) addCondition('reading_tags.tag_key = ?', getTagKey(filter.tag));
   if (filter.spreadId !== null) addCondition('readings.spread_id = ?', filter.spreadId);
   if (filter.runeId !== null) addCondition(HAS_RUNE, filter.runeId);
   if (filter.dateRange !== null) {
@@ -73,8 +75,9 @@ export function buildJournalQuery(
       cursor.id,
     );
   }
-  for (const pattern of parseSearchTerms(filter.searchQuery).map(buildContainsPattern)) {
-    addCondition(MATCHES_TERM, pattern, pattern);
+  if (terms.length > 0) {
+    const searchCondition = buildSearchCondition(terms);
+    addCondition(searchCondition.sql, ...searchCondition.parameters);
   }
 
   const sortOrder = sortColumns.map((column) => `${column} DESC`).join(', ');

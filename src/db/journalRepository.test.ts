@@ -85,6 +85,7 @@ describe('listJournalPage', () => {
     { spreadId: 'cross' },
     { runeId: 'fehu' },
     { searchQuery: 'team' },
+    { searchQuery: 'team', tag: 'work' },
   ])('reads filter %j in index order, without sorting', async (filter) => {
     const { sql, parameters } = buildJournalQuery({ ...EMPTY_JOURNAL_FILTER, ...filter }, null);
 
@@ -109,6 +110,8 @@ describe('search', () => {
     ['why?', 'why?', 'whys'],
     ['[ab]', '[ab]', 'a'],
     ['"yes"', '“yes”', 'yes'],
+    ['sextant', 'sextants', 'extant'],
+    ['🌿', 'a🌿', 'a🌲'],
     ['team new', 'a new team', 'a new job'],
   ])('for %s finds %s and not %s', async (searchQuery, matchingText, otherText) => {
     await insertReading(executor, { id: 'matching', reflection: matchingText });
@@ -132,6 +135,14 @@ describe('search', () => {
     await insertReading(executor);
 
     expect(await listIds({ searchQuery: 'harbour' })).toEqual(['matching']);
+  });
+
+  it('combines with a tag', async () => {
+    await insertReading(executor, { id: 'matching', reflection: 'harbour', tags: ['work'] });
+    await insertReading(executor, { reflection: 'harbour' });
+    await insertReading(executor, { tags: ['work'] });
+
+    expect(await listIds({ searchQuery: 'harbour', tag: 'work' })).toEqual(['matching']);
   });
 
   it('covers a follow-up', async () => {

@@ -94,19 +94,22 @@ describe('setPhysicalReadingDate', () => {
     expect(await listEventDates('cast')).toEqual(['2022-03-04']);
   });
 
-  it('reorders the readings of a tag', async () => {
-    await insertReading(executor, { id: 'other', tags: ['work'], localDate: '2025-01-01' });
-    await insertReading(executor, { id: readingId, tags: ['work'], mode: 'physical' });
+  it.each([{ tag: 'work' }, { searchQuery: 'work' }])(
+    'reorders the results of %j',
+    async (filter) => {
+      await insertReading(executor, { id: 'other', tags: ['work'], localDate: '2025-01-01' });
+      await insertReading(executor, { id: readingId, tags: ['work'], mode: 'physical' });
 
-    await setPhysicalReadingDate(executor, { readingId, localDate: '2022-03-04' }, context);
+      await setPhysicalReadingDate(executor, { readingId, localDate: '2022-03-04' }, context);
 
-    const { items } = await listJournalPage(
-      executor,
-      { ...EMPTY_JOURNAL_FILTER, tag: 'work' },
-      null,
-    );
-    expect(items.map(({ id }) => id)).toEqual(['other', readingId]);
-  });
+      const { items } = await listJournalPage(
+        executor,
+        { ...EMPTY_JOURNAL_FILTER, ...filter },
+        null,
+      );
+      expect(items.map(({ id }) => id)).toEqual(['other', readingId]);
+    },
+  );
 });
 
 describe('deleteReading', () => {

@@ -1,10 +1,17 @@
-import { normalizeForSearch } from '@/domain/text';
+import { parseSearchTerms } from '@/domain/text';
 
 import type { SqlExecutor } from './sqlExecutor';
+import { buildSignature } from './trigramSignature';
 
-/** Returns the value of `readings.search_text` for the user-written `texts` of a reading. */
-export function buildSearchText(texts: readonly (string | null)[]): string {
-  return normalizeForSearch(texts.filter((text) => text !== null).join('\n'));
+type SearchColumns = {
+  signature: string;
+  search_text: string;
+};
+
+/** Returns the `search_texts` columns for the user-written `texts` of a reading. */
+export function buildSearchColumns(texts: readonly (string | null)[]): SearchColumns {
+  const words = parseSearchTerms(texts.filter((text) => text !== null).join(' '));
+  return { signature: buildSignature(words), search_text: words.join(' ') };
 }
 
 export async function refreshSearchText(executor: SqlExecutor, readingId: string): Promise<void> {
@@ -15,13 +22,11 @@ export async function refreshSearchText(executor: SqlExecutor, readingId: string
      UNION ALL SELECT text FROM follow_ups WHERE reading_id = ?1`,
     [readingId],
   );
-  await executor.runAsync('UPDATE readings SET search_text = ? WHERE id = ?', [
-    buildSearchText(rows.map((row) => row.text)),
-    readingId,
-  ]);
-}
-
-/** Returns a GLOB pattern that matches any text containing `term` literally. */
-export function buildContainsPattern(term: string): string {
-  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+  const columns = buildSearchColumns(rows.map((row) => row.text));
+  await executor.runAsync(
+    `INSERT INTO search_texts (signature, search_text, local_date, created_at, reading_id)
+     SELECT ?1, ?2, local_date, created_at, id FROM readings WHERE id = ?3
+     ON CONFLICT DO UPDATE SET signature = ?1, search_text = ?2`,
+    [columns.signature, columns.search_text, readingId],
+  );
 }

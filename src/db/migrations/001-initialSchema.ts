@@ -9,8 +9,6 @@ CREATE TABLE readings (
   status TEXT NOT NULL CHECK (status IN ('in_progress', 'saved')),
   revisit_on TEXT,
   revisit_done INTEGER NOT NULL DEFAULT 0 CHECK (revisit_done IN (0, 1)),
-  -- The normalized question, reflection, stone notes and follow-ups.
-  search_text TEXT NOT NULL DEFAULT '',
   question TEXT,
   reflection TEXT
 );
@@ -21,6 +19,19 @@ CREATE INDEX readings_by_created_at ON readings (created_at);
 CREATE INDEX readings_by_month_day ON readings (substr(local_date, 6), local_date, created_at);
 CREATE INDEX readings_by_pending_revisit ON readings (revisit_on)
   WHERE revisit_on IS NOT NULL AND revisit_done = 0;
+
+-- The distinct normalized words of each saved reading's question, reflection, stone notes and
+-- follow-ups. The rows are stored in journal order, so that a search stops at its first full page.
+CREATE TABLE search_texts (
+  local_date TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  reading_id TEXT NOT NULL,
+  signature TEXT NOT NULL,
+  search_text TEXT NOT NULL,
+  PRIMARY KEY (local_date, created_at, reading_id),
+  FOREIGN KEY (local_date, created_at, reading_id) REFERENCES readings (local_date, created_at, id)
+    ON UPDATE CASCADE ON DELETE CASCADE
+) WITHOUT ROWID;
 
 CREATE TABLE stones (
   reading_id TEXT NOT NULL REFERENCES readings (id) ON DELETE CASCADE,
