@@ -18,7 +18,7 @@ const LAYERS = [
   'domain',
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'playwright*.ts'];
 
 const layerZones = LAYERS.slice(1).map((layer) => ({
   target: `./src/${layer}`,
@@ -42,7 +42,7 @@ const productionZone = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
   expoConfig,
   {
     rules: {

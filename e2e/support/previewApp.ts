@@ -11,7 +11,7 @@ export type OpenOptions = {
   seed?: number;
 };
 
-// The first request waits for Metro to build the bundle.
+// A launch can build the SQLite worker and insert 20,000 readings.
 const LAUNCH_TIMEOUT_MS = 100_000;
 
 /** Drives the browser preview through its dev controls. */
