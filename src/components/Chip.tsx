@@ -32,7 +32,7 @@ export function Chip({
   return (
     <Touchable label={accessibleName} onPress={onPress} className="min-w-11 max-w-full py-1">
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3 py-1 ${VARIANT_CLASSES[variant]}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border py-1 pl-3 ${trailingIcon === undefined ? 'pr-3' : 'pr-1.5'} ${VARIANT_CLASSES[variant]}`}
       >
         {leadingIcon !== undefined && <Icon name={leadingIcon} size={16} />}
         <AppText variant="caption" className="shrink">

@@ -4,8 +4,12 @@ import { View } from 'react-native';
 import { AppText, type TextColor, type TextVariant } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useFontRelativeWidth } from './useContentWidth';
 
 const ROW_CLASS = 'min-h-[60px] flex-row items-center gap-3 px-4 py-3';
+
+/** Below this font-relative width, the decorative `leading` gives its space to the text. */
+const MIN_WIDTH_FOR_LEADING = 200;
 
 type Props = {
   title: string;
@@ -30,9 +34,10 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactNode {
+  const hasRoomForLeading = useFontRelativeWidth() >= MIN_WIDTH_FOR_LEADING;
   const content = (
     <>
-      {leading}
+      {hasRoomForLeading && leading}
       <View className="flex-1 gap-0.5">
         <AppText variant={titleVariant} color={titleColor} numberOfLines={maxLineCount}>
           {title}

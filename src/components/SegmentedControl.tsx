@@ -53,7 +53,8 @@ export function SegmentedControl<Value extends string>({
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'text' : 'textMuted'}
               maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
-              className="text-center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {getLabel(value)}
             </AppText>

@@ -48,7 +48,7 @@ export const reading: typeof englishMessages = {
     due: {
       title: 'Le moment de relire',
       message: 'Vous aviez prévu de revenir à ce tirage. Que s’est-il passé depuis ?',
-      write: 'Noter une observation',
+      write: 'Écrire',
       markDone: 'C’est fait',
       move: 'Reporter',
     },
