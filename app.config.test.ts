@@ -23,9 +23,9 @@ function introspectConfig({ projectDirectory = '.', appVariant = '' } = {}) {
 
 type Introspection = ReturnType<typeof introspectConfig>;
 
-function getPermissionNames({ android }: Introspection, { blocked }: { blocked: boolean }) {
+function getPermissionNames({ android }: Introspection, { isBlocked }: { isBlocked: boolean }) {
   return android.manifest.manifest['uses-permission']
-    .filter(({ $: attributes }) => (attributes['tools:node'] === 'remove') === blocked)
+    .filter(({ $: attributes }) => (attributes['tools:node'] === 'remove') === isBlocked)
     .map(({ $: attributes }) => attributes['android:name']);
 }
 
@@ -123,7 +123,7 @@ describe('the production variant', () => {
   });
 
   it('keeps only VIBRATE of the permissions in the main Android manifest', () => {
-    expect(getPermissionNames(production, { blocked: false })).toEqual([
+    expect(getPermissionNames(production, { isBlocked: false })).toEqual([
       'android.permission.VIBRATE',
     ]);
   });
@@ -135,13 +135,13 @@ describe('the production variant', () => {
     'android.permission.READ_APP_BADGE',
     'com.google.android.c2dm.permission.RECEIVE',
   ])('blocks %s, which a library declares', (permissionName) => {
-    expect(getPermissionNames(production, { blocked: true })).toContain(permissionName);
+    expect(getPermissionNames(production, { isBlocked: true })).toContain(permissionName);
   });
 
   it.each(['android.permission.POST_NOTIFICATIONS', 'android.permission.RECEIVE_BOOT_COMPLETED'])(
     'does not block %s, which the reminder needs',
     (permissionName) => {
-      expect(getPermissionNames(production, { blocked: true })).not.toContain(permissionName);
+      expect(getPermissionNames(production, { isBlocked: true })).not.toContain(permissionName);
     },
   );
 
@@ -185,7 +185,7 @@ describe('the development variant', () => {
   });
 
   it('keeps the INTERNET permission', () => {
-    expect(getPermissionNames(development, { blocked: false })).toContain(
+    expect(getPermissionNames(development, { isBlocked: false })).toContain(
       'android.permission.INTERNET',
     );
   });

@@ -1,12 +1,10 @@
+import { FREE_BILLING_STATUS } from '@tests/support/builders';
 import { createTestDevice } from '@tests/support/testDevice';
 
 import type { DevSwitchName } from './devSwitches';
 
-const FREE_STATUS = { premium: false, plan: null, expiresAt: null };
-
 async function createBilling(...switchNames: DevSwitchName[]) {
-  const { services, switches, clock } = await createTestDevice();
-  switchNames.forEach((switchName) => switches.add(switchName));
+  const { services, clock } = await createTestDevice({ switchNames });
   return { billing: services.billingService, clock };
 }
 
@@ -53,7 +51,7 @@ describe('createFakeBilling', () => {
     await jest.advanceTimersByTimeAsync(2999);
     expect(onResponse).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
-    expect(onResponse).toHaveBeenCalledWith(FREE_STATUS);
+    expect(onResponse).toHaveBeenCalledWith(FREE_BILLING_STATUS);
   });
 
   it.each(['getPlans', 'purchase', 'restore', 'getStatus'])(
@@ -72,7 +70,7 @@ describe('createFakeBilling', () => {
     const { billing } = await createBilling(switchName);
 
     await expect(billing.purchase('annual')).rejects.toMatchObject({ code });
-    expect(await billing.getStatus()).toEqual(FREE_STATUS);
+    expect(await billing.getStatus()).toEqual(FREE_BILLING_STATUS);
   });
 
   it.each([

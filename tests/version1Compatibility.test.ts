@@ -6,14 +6,12 @@ import { countStoredRecords, readBackup } from '@/db/backupExport';
 import { importBackup } from '@/db/backupImport';
 import { initializeDatabase } from '@/db/database';
 import { getDigitalDrawCount } from '@/db/drawCounterRepository';
-import { listJournalPage } from '@/db/journalRepository';
 import { BACKUP_VERSION } from '@/domain/backup';
-import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
 import { parseBackupFile } from '@/features/backup/parseBackupFile';
-
-import { getValidBackup, parseValidBackupWith } from './support/backupParsing';
-import { openNodeConnection } from './support/nodeConnection';
-import { openTestExecutor } from './support/testDatabase';
+import { IMPORT_OPTIONS } from '@tests/support/backupFixtures';
+import { getValidBackup, parseValidBackupWith } from '@tests/support/backupParsing';
+import { openNodeConnection } from '@tests/support/nodeConnection';
+import { listReadingIds, openTestExecutor } from '@tests/support/testDatabase';
 
 const EXPORTED_AT = '2027-01-09T09:00:00.000Z';
 
@@ -30,7 +28,7 @@ function readFixture(fileName) {
 async function importFixture(fileName) {
   const executor = await openTestExecutor();
   const backup = getValidBackup(parseBackupFile(readFixture(fileName), 'Europe/Paris'));
-  await importBackup(executor, backup, { today: '2027-01-09', hasReminderPermission: true });
+  await importBackup(executor, backup, IMPORT_OPTIONS);
   return executor;
 }
 
@@ -96,10 +94,8 @@ describe('a version 1 database', () => {
   });
 
   it('finds a reading by tag and search query', async () => {
-    const filter = { ...EMPTY_JOURNAL_FILTER, tag: 'famille', searchQuery: 'soeur' };
+    const readingIds = await listReadingIds(connection, { tag: 'famille', searchQuery: 'soeur' });
 
-    expect((await listJournalPage(connection, filter, null)).items).toMatchObject([
-      { id: 'sample-3' },
-    ]);
+    expect(readingIds).toEqual(['sample-3']);
   });
 });

@@ -1,14 +1,13 @@
 import { SPREAD_IDS } from '@/domain/spread';
 import { buildBackup } from '@tests/support/backupBuilders';
+import { SAMPLE_JOURNAL } from '@tests/support/backupFixtures';
 import { parseValidBackupWith } from '@tests/support/backupParsing';
 import { findFrenchTypographyErrors } from '@tests/support/frenchTypography';
 
 import { buildSampleJournal } from './sampleJournal';
 
-const JOURNAL = buildSampleJournal({ language: 'en', today: '2027-01-09' });
-
 function getReading(readingId) {
-  return JOURNAL.readings.find((reading) => reading.id === readingId);
+  return SAMPLE_JOURNAL.readings.find((reading) => reading.id === readingId);
 }
 
 function listRuneIds(readingId) {
@@ -41,7 +40,7 @@ it('follows French typography in French', () => {
 });
 
 it('numbers its 24 readings from the newest', () => {
-  const newestFirst = [...JOURNAL.readings].sort((left, right) =>
+  const newestFirst = [...SAMPLE_JOURNAL.readings].sort((left, right) =>
     right.createdAt.localeCompare(left.createdAt),
   );
 
@@ -69,11 +68,13 @@ it('has sample-21 one year before today', () => {
 });
 
 it('uses every spread', () => {
-  expect(new Set(JOURNAL.readings.map((reading) => reading.spreadId))).toEqual(new Set(SPREAD_IDS));
+  expect(new Set(SAMPLE_JOURNAL.readings.map((reading) => reading.spreadId))).toEqual(
+    new Set(SPREAD_IDS),
+  );
 });
 
 it('has an upcoming, a due, an overdue and a done revisit', () => {
-  expect(JOURNAL.readings.filter((reading) => reading.revisitOn !== null)).toMatchObject([
+  expect(SAMPLE_JOURNAL.readings.filter((reading) => reading.revisitOn !== null)).toMatchObject([
     { id: 'sample-1', revisitOn: '2027-01-22', revisitDone: false },
     { id: 'sample-3', revisitOn: '2027-01-09', revisitDone: false },
     { id: 'sample-5', revisitOn: '2027-01-05', revisitDone: false },
@@ -82,7 +83,7 @@ it('has an upcoming, a due, an overdue and a done revisit', () => {
 });
 
 it('compares nine stones with three of the same runes in sample-comparison-1', () => {
-  const { readingAId, readingBId } = JOURNAL.comparisons.find(
+  const { readingAId, readingBId } = SAMPLE_JOURNAL.comparisons.find(
     ({ id }) => id === 'sample-comparison-1',
   );
 
@@ -92,25 +93,25 @@ it('compares nine stones with three of the same runes in sample-comparison-1', (
 });
 
 it('has four review items that are due', () => {
-  expect(JOURNAL.reviewItems.filter((item) => item.dueDate <= '2027-01-09')).toHaveLength(4);
+  expect(SAMPLE_JOURNAL.reviewItems.filter((item) => item.dueDate <= '2027-01-09')).toHaveLength(4);
 });
 
 it('has a completed practice and one at its third step', () => {
-  expect(JOURNAL.practiceProgress).toMatchObject([
+  expect(SAMPLE_JOURNAL.practiceProgress).toMatchObject([
     { practiceId: 'decision-making', completed: true },
     { practiceId: 'season-review', completed: false, currentStep: 2 },
   ]);
 });
 
 it('has a daily rune on 51 of the 60 days before today', () => {
-  const localDates = JOURNAL.dailyRunes.map((dailyRune) => dailyRune.localDate);
+  const localDates = SAMPLE_JOURNAL.dailyRunes.map((dailyRune) => dailyRune.localDate);
 
   expect(localDates).toHaveLength(51);
   expect([localDates[0], localDates.at(-1)]).toEqual(['2026-11-10', '2027-01-08']);
 });
 
 it('has a cast event on the date of each reading', () => {
-  expect(JOURNAL.activity.filter((event) => event.type === 'cast')).toMatchObject(
-    JOURNAL.readings.map(({ id, localDate }) => ({ refId: id, localDate })),
+  expect(SAMPLE_JOURNAL.activity.filter((event) => event.type === 'cast')).toMatchObject(
+    SAMPLE_JOURNAL.readings.map(({ id, localDate }) => ({ refId: id, localDate })),
   );
 });

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@/domain/language';
 import { isReversible, RUNE_IDS, type Orientation, type RuneId } from '@/domain/rune';
 import { POSITION_THEMES } from '@/domain/spread';
-import { findDuplicates, findOutsideWordRange, splitWords } from '@tests/support/contentText';
+import { findDuplicates, findTextsOutsideWordRange, splitWords } from '@tests/support/contentText';
 
 import { getInterpretation, listInterpretations } from './interpretationCatalog';
 import { getRune } from './runeCatalog';
@@ -19,7 +19,7 @@ function splitSentences(text: string) {
   return text.split(/(?<=[.?!](?:”|\u00a0»)?) /);
 }
 
-function getOpening(text: string) {
+function getThreeWordPrefix(text: string) {
   const firstWords = splitWords(text).slice(0, 3).join(' ');
   return firstWords.toLowerCase().replace(/\p{P}/gu, '');
 }
@@ -43,7 +43,7 @@ describe.each(LANGUAGES)('interpretations in %s', (language) => {
   const prompts = interpretations.map(({ prompt }) => prompt[language]);
 
   it('keeps each text between 30 and 60 words', () => {
-    expect(findOutsideWordRange(texts, 30, 60)).toEqual([]);
+    expect(findTextsOutsideWordRange(texts, 30, 60)).toEqual([]);
   });
 
   it('repeats no text', () => {
@@ -59,14 +59,14 @@ describe.each(LANGUAGES)('interpretations in %s', (language) => {
   });
 
   it('starts at most 3% of the texts with the same three words', () => {
-    const openings = texts.map(getOpening);
+    const prefixes = texts.map(getThreeWordPrefix);
 
-    const frequentOpenings = openings.filter((opening) => {
-      const openingCount = openings.filter((other) => other === opening).length;
-      return openingCount / openings.length > 0.03;
+    const frequentPrefixes = prefixes.filter((prefix) => {
+      const prefixCount = prefixes.filter((other) => other === prefix).length;
+      return prefixCount / prefixes.length > 0.03;
     });
 
-    expect(frequentOpenings).toEqual([]);
+    expect(frequentPrefixes).toEqual([]);
   });
 
   it('makes each prompt a single question', () => {

@@ -1,6 +1,10 @@
 import { LANGUAGES } from '@/domain/language';
 import { isReversible, RUNE_IDS } from '@/domain/rune';
-import { collectStrings, findDuplicates, findOutsideWordRange } from '@tests/support/contentText';
+import {
+  collectStrings,
+  findDuplicates,
+  findTextsOutsideWordRange,
+} from '@tests/support/contentText';
 
 import { getDailyReflection, getRune, listRunes } from './runeCatalog';
 import type { Rune } from './schemas';
@@ -144,7 +148,7 @@ describe.each(LANGUAGES)('rune texts in %s', (language) => {
   ] as const)('keeps %s between %i and %i words', (field, min, max) => {
     const texts = runes.flatMap((rune) => collectStrings(rune[field], language));
 
-    expect(findOutsideWordRange(texts, min, max)).toEqual([]);
+    expect(findTextsOutsideWordRange(texts, min, max)).toEqual([]);
   });
 
   it('has a unique first keyword for each rune', () => {

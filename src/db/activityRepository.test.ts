@@ -3,8 +3,8 @@ import { openTestExecutor } from '@tests/support/testDatabase';
 
 import { recordActivity } from './activityRepository';
 
-const EDIT = { type: 'journal_edit', refId: 'reading-1' };
-const FIRST_STEP = { type: 'practice', refId: 'rune-study', stepIndex: 0 };
+const EDIT_ACTIVITY = { type: 'journal_edit', refId: 'reading-1' };
+const FIRST_STEP_ACTIVITY = { type: 'practice', refId: 'rune-study', stepIndex: 0 };
 
 let executor;
 
@@ -21,7 +21,11 @@ function listEventRows() {
 
 describe('recordActivity', () => {
   it('stores the event on the date of the write', async () => {
-    await recordActivity(executor, FIRST_STEP, buildWriteContext({ localDate: '2027-01-05' }));
+    await recordActivity(
+      executor,
+      FIRST_STEP_ACTIVITY,
+      buildWriteContext({ localDate: '2027-01-05' }),
+    );
 
     expect(await listEventRows()).toEqual([
       { local_date: '2027-01-05', type: 'practice', ref_id: 'rune-study', step_index: 0 },
@@ -29,8 +33,8 @@ describe('recordActivity', () => {
   });
 
   it.each([
-    ['an edit', EDIT],
-    ['a practice step', FIRST_STEP],
+    ['an edit', EDIT_ACTIVITY],
+    ['a practice step', FIRST_STEP_ACTIVITY],
   ])('stores %s once a day', async (_description, activity) => {
     await recordActivity(executor, activity, buildWriteContext());
     await recordActivity(executor, activity, buildWriteContext());
@@ -39,15 +43,15 @@ describe('recordActivity', () => {
   });
 
   it('stores the same edit again on another day', async () => {
-    await recordActivity(executor, EDIT, buildWriteContext({ localDate: '2027-01-05' }));
-    await recordActivity(executor, EDIT, buildWriteContext({ localDate: '2027-01-06' }));
+    await recordActivity(executor, EDIT_ACTIVITY, buildWriteContext({ localDate: '2027-01-05' }));
+    await recordActivity(executor, EDIT_ACTIVITY, buildWriteContext({ localDate: '2027-01-06' }));
 
     expect(await listEventRows()).toHaveLength(2);
   });
 
   it('stores each step of a practice separately', async () => {
-    await recordActivity(executor, FIRST_STEP, buildWriteContext());
-    await recordActivity(executor, { ...FIRST_STEP, stepIndex: 1 }, buildWriteContext());
+    await recordActivity(executor, FIRST_STEP_ACTIVITY, buildWriteContext());
+    await recordActivity(executor, { ...FIRST_STEP_ACTIVITY, stepIndex: 1 }, buildWriteContext());
 
     expect(await listEventRows()).toHaveLength(2);
   });

@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { buildSampleJournal } from '@dev/sampleData/sampleJournal';
+import { SAMPLE_JOURNAL } from '@tests/support/backupFixtures';
 import { TEST_LOCAL_DATE, TEST_TIMESTAMP } from '@tests/support/builders';
 import { openNodeConnection } from '@tests/support/nodeConnection';
 import { readAllTables } from '@tests/support/readAllTables';
@@ -17,7 +17,6 @@ import { initializeDatabase } from './database';
 import { getDigitalDrawCount, incrementDigitalDrawCount } from './drawCounterRepository';
 
 const today = TEST_LOCAL_DATE;
-const SAMPLE_JOURNAL = buildSampleJournal({ language: 'en', today });
 
 describe('eraseJournalData', () => {
   let executor;

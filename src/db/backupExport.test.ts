@@ -1,19 +1,12 @@
-import { buildSampleJournal } from '@dev/sampleData/sampleJournal';
+import { SAMPLE_JOURNAL } from '@tests/support/backupFixtures';
 import { parseValidBackupWith } from '@tests/support/backupParsing';
-import {
-  buildFollowUp,
-  buildStones,
-  buildWriteContext,
-  TEST_LOCAL_DATE,
-  TEST_TIMESTAMP,
-} from '@tests/support/builders';
-import { insertReading, openTestExecutor } from '@tests/support/testDatabase';
+import { buildStones, TEST_LOCAL_DATE, TEST_TIMESTAMP } from '@tests/support/builders';
+import { insertFollowUp, insertReading, openTestExecutor } from '@tests/support/testDatabase';
 
 import { updateAppState } from './appStateRepository';
 import { countStoredRecords, readBackup } from './backupExport';
 import { replaceJournalData } from './backupImport';
 import { incrementDigitalDrawCount } from './drawCounterRepository';
-import { saveFollowUp } from './followUpRepository';
 import { deleteReading } from './readingRepository';
 
 let executor;
@@ -23,8 +16,7 @@ beforeEach(async () => {
 });
 
 function insertSampleJournal() {
-  const journal = buildSampleJournal({ language: 'en', today: TEST_LOCAL_DATE });
-  return replaceJournalData(executor, journal, TEST_LOCAL_DATE);
+  return replaceJournalData(executor, SAMPLE_JOURNAL, TEST_LOCAL_DATE);
 }
 
 describe('readBackup', () => {
@@ -64,8 +56,7 @@ describe('readBackup', () => {
 
   it('includes what the repositories wrote for a reading', async () => {
     const reading = await insertReading(executor, { reflection: 'Listen.', tags: ['work', 'Été'] });
-    const followUp = buildFollowUp(reading.id);
-    await saveFollowUp(executor, followUp, buildWriteContext());
+    const followUp = await insertFollowUp(executor, reading.id);
 
     expect(await readBackup(executor, TEST_TIMESTAMP)).toMatchObject({
       readings: [reading],

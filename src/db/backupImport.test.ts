@@ -1,27 +1,25 @@
 import { EMPTY_JOURNAL_DATA } from '@/domain/backup';
-import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { generateJournal } from '@dev/sampleData/generateJournal';
 import { buildSampleJournal } from '@dev/sampleData/sampleJournal';
 import { buildBackup, buildDailyRune } from '@tests/support/backupBuilders';
+import { IMPORT_OPTIONS, SAMPLE_JOURNAL } from '@tests/support/backupFixtures';
 import {
   buildFollowUp,
   buildReading,
+  buildReadings,
   TEST_LOCAL_DATE,
   TEST_TIMESTAMP,
 } from '@tests/support/builders';
-import { openTestExecutor } from '@tests/support/testDatabase';
+import { listReadingIds, openTestExecutor } from '@tests/support/testDatabase';
 
 import { getAppState, updateAppState } from './appStateRepository';
 import { readBackup } from './backupExport';
 import { importBackup, replaceJournalData } from './backupImport';
 import { getDigitalDrawCount, incrementDigitalDrawCount } from './drawCounterRepository';
-import { listJournalPage } from './journalRepository';
 import { listTags } from './tagRepository';
 
 const today = TEST_LOCAL_DATE;
-const SAMPLE_JOURNAL = buildSampleJournal({ language: 'en', today });
-const IMPORT_OPTIONS = { today, hasReminderPermission: true };
 
 let executor;
 
@@ -29,7 +27,7 @@ beforeEach(async () => {
   executor = await openTestExecutor();
 });
 
-function replaceWith(collections) {
+function replaceCollections(collections) {
   return replaceJournalData(executor, { ...EMPTY_JOURNAL_DATA, ...collections }, today);
 }
 
@@ -39,26 +37,26 @@ async function readCollection(collection) {
 
 describe('replaceJournalData', () => {
   it('replaces every stored collection', async () => {
-    await replaceWith(SAMPLE_JOURNAL);
+    await replaceCollections(SAMPLE_JOURNAL);
     const journal = generateJournal({ readingCount: 600, seed: 1, today });
 
-    await replaceWith(journal);
+    await replaceCollections(journal);
 
     expect(await readBackup(executor, TEST_TIMESTAMP)).toEqual(buildBackup(journal));
   });
 
   it('replaces records that have the same ids', async () => {
-    await replaceWith(buildSampleJournal({ language: 'fr', today }));
+    await replaceCollections(buildSampleJournal({ language: 'fr', today }));
 
-    await replaceWith(SAMPLE_JOURNAL);
+    await replaceCollections(SAMPLE_JOURNAL);
 
     expect(await readBackup(executor, TEST_TIMESTAMP)).toEqual(buildBackup(SAMPLE_JOURNAL));
   });
 
   it('replaces the stored draft', async () => {
-    await replaceWith({ readings: [buildReading({ id: 'old', status: 'in_progress' })] });
+    await replaceCollections({ readings: [buildReading({ id: 'old', status: 'in_progress' })] });
 
-    await replaceWith({ readings: [buildReading({ id: 'new', status: 'in_progress' })] });
+    await replaceCollections({ readings: [buildReading({ id: 'new', status: 'in_progress' })] });
 
     expect(await readCollection('readings')).toMatchObject([{ id: 'new' }]);
   });
@@ -66,18 +64,18 @@ describe('replaceJournalData', () => {
   it.each(['dailyRunes', 'runeNotes', 'reviewSessions'])(
     'keeps the stored %s when that collection is absent',
     async (collection) => {
-      await replaceWith(SAMPLE_JOURNAL);
+      await replaceCollections(SAMPLE_JOURNAL);
 
-      await replaceWith({ [collection]: undefined });
+      await replaceCollections({ [collection]: undefined });
 
       expect(await readCollection(collection)).toEqual(SAMPLE_JOURNAL[collection]);
     },
   );
 
   it('keeps the daily rune of today when the data has none for today', async () => {
-    await replaceWith({ dailyRunes: [buildDailyRune({ runeId: 'isa', note: 'Quiet.' })] });
+    await replaceCollections({ dailyRunes: [buildDailyRune({ runeId: 'isa', note: 'Quiet.' })] });
 
-    await replaceWith({ dailyRunes: [buildDailyRune({ localDate: '2027-01-02' })] });
+    await replaceCollections({ dailyRunes: [buildDailyRune({ localDate: '2027-01-02' })] });
 
     expect(await readCollection('dailyRunes')).toMatchObject([
       { localDate: '2027-01-02' },
@@ -86,17 +84,17 @@ describe('replaceJournalData', () => {
   });
 
   it('replaces the daily rune of today and its note when the data has its own', async () => {
-    await replaceWith({ dailyRunes: [buildDailyRune({ runeId: 'isa', note: 'Quiet.' })] });
+    await replaceCollections({ dailyRunes: [buildDailyRune({ runeId: 'isa', note: 'Quiet.' })] });
 
-    await replaceWith({ dailyRunes: [buildDailyRune({ runeId: 'jera' })] });
+    await replaceCollections({ dailyRunes: [buildDailyRune({ runeId: 'jera' })] });
 
     expect(await readCollection('dailyRunes')).toMatchObject([{ runeId: 'jera', note: null }]);
   });
 
   it('lists only the imported tags, with their first spelling', async () => {
-    await replaceWith({ readings: [buildReading({ tags: ['old', 'ÉTÉ'] })] });
+    await replaceCollections({ readings: [buildReading({ tags: ['old', 'ÉTÉ'] })] });
 
-    await replaceWith({
+    await replaceCollections({
       readings: [buildReading({ tags: ['Été'] }), buildReading({ tags: ['été'] })],
     });
 
@@ -118,20 +116,18 @@ describe('replaceJournalData', () => {
       stones: [{ positionIndex: 0, runeId: 'ingwaz', reversed: false, note: 'Graine' }],
       tags: ['Amitié'],
     });
-    await replaceWith({
+    await replaceCollections({
       readings: [buildReading(), reading],
       followUps: [buildFollowUp('match', { text: 'Déjeuner' })],
     });
 
-    const page = await listJournalPage(executor, { ...EMPTY_JOURNAL_FILTER, searchQuery }, null);
-
-    expect(page.items).toMatchObject([{ id: 'match' }]);
+    expect(await listReadingIds(executor, { searchQuery })).toEqual(['match']);
   });
 
   it('does not change the settings', async () => {
     await updateAppState(executor, 'settings', { theme: 'dark' });
 
-    await replaceWith(SAMPLE_JOURNAL);
+    await replaceCollections(SAMPLE_JOURNAL);
 
     expect(await getAppState(executor, 'settings')).toMatchObject({ theme: 'dark' });
   });
@@ -193,7 +189,7 @@ describe('importBackup', () => {
   });
 
   it('reports progress after each batch of readings', async () => {
-    const backup = buildBackup({ readings: Array.from({ length: 1250 }, () => buildReading()) });
+    const backup = buildBackup({ readings: buildReadings(1250) });
     const onProgress = jest.fn();
 
     await importBackup(executor, backup, { ...IMPORT_OPTIONS, onProgress });

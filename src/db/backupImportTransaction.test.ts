@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { generateJournal } from '@dev/sampleData/generateJournal';
-import { buildSampleJournal } from '@dev/sampleData/sampleJournal';
 import { buildBackup } from '@tests/support/backupBuilders';
+import { IMPORT_OPTIONS, SAMPLE_JOURNAL } from '@tests/support/backupFixtures';
 import { TEST_LOCAL_DATE } from '@tests/support/builders';
 import { openNodeConnection } from '@tests/support/nodeConnection';
 import { readAllTables } from '@tests/support/readAllTables';
@@ -10,8 +10,6 @@ import { importBackup } from './backupImport';
 import { initializeDatabase } from './database';
 
 const today = TEST_LOCAL_DATE;
-const SAMPLE_JOURNAL = buildSampleJournal({ language: 'en', today });
-const IMPORT_OPTIONS = { today, hasReminderPermission: true };
 
 describe('importBackup in a transaction', () => {
   const onStatement = jest.fn();

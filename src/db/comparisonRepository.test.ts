@@ -108,12 +108,19 @@ describe('saveComparisonNote', () => {
 });
 
 describe('deleteComparison', () => {
-  it('deletes the comparison and its event', async () => {
+  it('deletes the comparison', async () => {
     const comparisonId = await insertComparison();
 
     await deleteComparison(executor, comparisonId);
 
     expect(await findComparison(executor, comparisonId)).toBeNull();
+  });
+
+  it('deletes its event', async () => {
+    const comparisonId = await insertComparison();
+
+    await deleteComparison(executor, comparisonId);
+
     expect(await executor.getAllAsync(SELECT_COMPARE_EVENTS, [])).toEqual([]);
   });
 

@@ -1,8 +1,13 @@
 import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
-import { buildFollowUp, buildStones, buildWriteContext } from '@tests/support/builders';
-import { insertReading, openTestExecutor } from '@tests/support/testDatabase';
+import { buildStones, buildWriteContext } from '@tests/support/builders';
+import {
+  insertFollowUp,
+  insertReading,
+  listReadingIds,
+  openTestExecutor,
+} from '@tests/support/testDatabase';
 
-import { deleteFollowUp, saveFollowUp } from './followUpRepository';
+import { deleteFollowUp } from './followUpRepository';
 import { buildJournalQuery } from './journalQuery';
 import {
   countSavedReadings,
@@ -17,11 +22,6 @@ beforeEach(async () => {
   executor = await openTestExecutor();
 });
 
-async function listIds(filter = {}) {
-  const { items } = await listJournalPage(executor, { ...EMPTY_JOURNAL_FILTER, ...filter }, null);
-  return items.map(({ id }) => id);
-}
-
 describe('listJournalPage', () => {
   it('sorts by localDate, then createdAt, newest first', async () => {
     await insertReading(executor, { id: 'morning', createdAt: '2027-01-09T08:00:00.000Z' });
@@ -32,13 +32,13 @@ describe('listJournalPage', () => {
     });
     await insertReading(executor, { id: 'evening', createdAt: '2027-01-09T20:00:00.000Z' });
 
-    expect(await listIds()).toEqual(['evening', 'morning', 'backdated']);
+    expect(await listReadingIds(executor)).toEqual(['evening', 'morning', 'backdated']);
   });
 
   it('omits the draft', async () => {
     await insertReading(executor, { status: 'in_progress' });
 
-    expect(await listIds()).toEqual([]);
+    expect(await listReadingIds(executor)).toEqual([]);
   });
 
   it.each([null, 'work'])(
@@ -59,24 +59,29 @@ describe('listJournalPage', () => {
       await insertReading(executor, { id: day, localDate: `2027-01-${day}` });
 
     expect(
-      await listIds({ dateRange: { startDate: '2027-01-02', endDate: '2027-01-03' } }),
+      await listReadingIds(executor, {
+        dateRange: { startDate: '2027-01-02', endDate: '2027-01-03' },
+      }),
     ).toEqual(['03', '02']);
   });
 
   it('combines the criteria with AND', async () => {
-    const matching = {
+    const matchingFields = {
       tags: ['work'],
       spreadId: 'timeline',
       stones: buildStones('fehu', 'isa', 'jera'),
     };
-    await insertReading(executor, { ...matching, id: 'matching' });
-    await insertReading(executor, { ...matching, tags: ['home'] });
-    await insertReading(executor, { ...matching, spreadId: 'three-stones' });
-    await insertReading(executor, { ...matching, stones: buildStones('uruz', 'isa', 'jera') });
+    await insertReading(executor, { ...matchingFields, id: 'matching' });
+    await insertReading(executor, { ...matchingFields, tags: ['home'] });
+    await insertReading(executor, { ...matchingFields, spreadId: 'three-stones' });
+    await insertReading(executor, {
+      ...matchingFields,
+      stones: buildStones('uruz', 'isa', 'jera'),
+    });
 
-    expect(await listIds({ tag: 'Work', spreadId: 'timeline', runeId: 'fehu' })).toEqual([
-      'matching',
-    ]);
+    expect(
+      await listReadingIds(executor, { tag: 'Work', spreadId: 'timeline', runeId: 'fehu' }),
+    ).toEqual(['matching']);
   });
 
   it.each([
@@ -117,7 +122,7 @@ describe('search', () => {
     await insertReading(executor, { id: 'matching', reflection: matchingText });
     await insertReading(executor, { reflection: otherText });
 
-    expect(await listIds({ searchQuery })).toEqual(['matching']);
+    expect(await listReadingIds(executor, { searchQuery })).toEqual(['matching']);
   });
 
   it.each([
@@ -134,7 +139,7 @@ describe('search', () => {
     await insertReading(executor, { id: 'matching', ...overrides });
     await insertReading(executor);
 
-    expect(await listIds({ searchQuery: 'harbour' })).toEqual(['matching']);
+    expect(await listReadingIds(executor, { searchQuery: 'harbour' })).toEqual(['matching']);
   });
 
   it('combines with a tag', async () => {
@@ -142,28 +147,26 @@ describe('search', () => {
     await insertReading(executor, { reflection: 'harbour' });
     await insertReading(executor, { tags: ['work'] });
 
-    expect(await listIds({ searchQuery: 'harbour', tag: 'work' })).toEqual(['matching']);
+    expect(await listReadingIds(executor, { searchQuery: 'harbour', tag: 'work' })).toEqual([
+      'matching',
+    ]);
   });
 
   it('covers a follow-up', async () => {
     await insertReading(executor, { id: 'matching' });
 
-    await saveFollowUp(
-      executor,
-      buildFollowUp('matching', { text: 'harbour' }),
-      buildWriteContext(),
-    );
+    await insertFollowUp(executor, 'matching', { text: 'harbour' });
 
-    expect(await listIds({ searchQuery: 'harbour' })).toEqual(['matching']);
+    expect(await listReadingIds(executor, { searchQuery: 'harbour' })).toEqual(['matching']);
   });
 
   it('stops matching a deleted follow-up', async () => {
-    const followUp = buildFollowUp((await insertReading(executor)).id, { text: 'harbour' });
-    await saveFollowUp(executor, followUp, buildWriteContext());
+    const reading = await insertReading(executor);
+    const followUp = await insertFollowUp(executor, reading.id, { text: 'harbour' });
 
     await deleteFollowUp(executor, followUp, buildWriteContext());
 
-    expect(await listIds({ searchQuery: 'harbour' })).toEqual([]);
+    expect(await listReadingIds(executor, { searchQuery: 'harbour' })).toEqual([]);
   });
 });
 

@@ -1,9 +1,11 @@
-import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
-import { buildFollowUp, buildStones, buildWriteContext } from '@tests/support/builders';
-import { insertReading, openTestExecutor } from '@tests/support/testDatabase';
+import { buildStones, buildWriteContext } from '@tests/support/builders';
+import {
+  insertFollowUp,
+  insertReading,
+  listReadingIds,
+  openTestExecutor,
+} from '@tests/support/testDatabase';
 
-import { saveFollowUp } from './followUpRepository';
-import { listJournalPage } from './journalRepository';
 import {
   deleteReading,
   findReading,
@@ -102,12 +104,7 @@ describe('setPhysicalReadingDate', () => {
 
       await setPhysicalReadingDate(executor, { readingId, localDate: '2022-03-04' }, context);
 
-      const { items } = await listJournalPage(
-        executor,
-        { ...EMPTY_JOURNAL_FILTER, ...filter },
-        null,
-      );
-      expect(items.map(({ id }) => id)).toEqual(['other', readingId]);
+      expect(await listReadingIds(executor, filter)).toEqual(['other', readingId]);
     },
   );
 });
@@ -117,7 +114,7 @@ describe('deleteReading', () => {
     'leaves no row in %s',
     async (tableName) => {
       await insertReading(executor, { id: readingId, tags: ['work'] });
-      await saveFollowUp(executor, buildFollowUp(readingId), context);
+      await insertFollowUp(executor, readingId);
 
       await deleteReading(executor, readingId);
 

@@ -1,8 +1,6 @@
-import { EMPTY_JOURNAL_FILTER } from '@/domain/reading';
 import { buildWriteContext } from '@tests/support/builders';
-import { insertReading, openTestExecutor } from '@tests/support/testDatabase';
+import { insertReading, listReadingIds, openTestExecutor } from '@tests/support/testDatabase';
 
-import { listJournalPage } from './journalRepository';
 import { findReading } from './readingRepository';
 import { addReadingTag, deleteTag, listTags, removeReadingTag, renameTag } from './tagRepository';
 
@@ -108,9 +106,7 @@ describe('renameTag', () => {
   ])('makes a search for %p find %i readings', async (searchQuery, expectedCount) => {
     await renameTag(executor, { label: 'work', newLabel: 'carrière' });
 
-    const page = await listJournalPage(executor, { ...EMPTY_JOURNAL_FILTER, searchQuery }, null);
-
-    expect(page.items).toHaveLength(expectedCount);
+    expect(await listReadingIds(executor, { searchQuery })).toHaveLength(expectedCount);
   });
 
   it('rejects a label that is not in use', async () => {

@@ -1,9 +1,9 @@
 import { drawRune, pickRandomItem } from './draw';
 import { RUNE_IDS } from './rune';
 
-const ALL_RUNES = { excludedRuneIds: [], reversalsEnabled: true };
+const DRAW_OPTIONS = { excludedRuneIds: [], reversalsEnabled: true };
 
-function createSequence(...samples: number[]) {
+function createSampleSource(...samples: number[]) {
   return () => samples.shift();
 }
 
@@ -16,17 +16,17 @@ describe('pickRandomItem', () => {
 
   // 2^32 mod 24 is 16, so the highest 16 samples would favor the first 16 items.
   it('rejects the lowest sample that would bias the result', () => {
-    expect(pickRandomItem(RUNE_IDS, createSequence(2 ** 32 - 16, 4))).toBe('raidho');
+    expect(pickRandomItem(RUNE_IDS, createSampleSource(2 ** 32 - 16, 4))).toBe('raidho');
   });
 
   it('accepts the highest unbiased sample', () => {
-    expect(pickRandomItem(RUNE_IDS, createSequence(2 ** 32 - 17, 4))).toBe('othala');
+    expect(pickRandomItem(RUNE_IDS, createSampleSource(2 ** 32 - 17, 4))).toBe('othala');
   });
 });
 
 describe('drawRune', () => {
   it('skips excluded runes', () => {
-    expect(drawRune(() => 0, { ...ALL_RUNES, excludedRuneIds: ['fehu', 'uruz'] }).runeId).toBe(
+    expect(drawRune(() => 0, { ...DRAW_OPTIONS, excludedRuneIds: ['fehu', 'uruz'] }).runeId).toBe(
       'thurisaz',
     );
   });
@@ -35,16 +35,22 @@ describe('drawRune', () => {
     [0, false],
     [1, true],
   ])('takes the orientation from a second sample of %d', (sample, reversed) => {
-    expect(drawRune(createSequence(0, sample), ALL_RUNES)).toEqual({ runeId: 'fehu', reversed });
+    expect(drawRune(createSampleSource(0, sample), DRAW_OPTIONS)).toEqual({
+      runeId: 'fehu',
+      reversed,
+    });
   });
 
   it('never reverses a non-reversible rune', () => {
-    expect(drawRune(createSequence(6, 1), ALL_RUNES)).toEqual({ runeId: 'gebo', reversed: false });
+    expect(drawRune(createSampleSource(6, 1), DRAW_OPTIONS)).toEqual({
+      runeId: 'gebo',
+      reversed: false,
+    });
   });
 
   it('never reverses when reversalsEnabled is false', () => {
-    expect(drawRune(createSequence(0, 1), { ...ALL_RUNES, reversalsEnabled: false }).reversed).toBe(
-      false,
-    );
+    expect(
+      drawRune(createSampleSource(0, 1), { ...DRAW_OPTIONS, reversalsEnabled: false }).reversed,
+    ).toBe(false);
   });
 });

@@ -8,13 +8,18 @@ import {
 
 const EXPIRES_AT = '2027-02-01T00:00:00.000Z';
 const CHECKED_AT = '2027-01-20T00:00:00.000Z';
-const MONTHLY: Entitlement = {
+const MONTHLY_ENTITLEMENT: Entitlement = {
   premium: true,
   plan: 'monthly',
   expiresAt: EXPIRES_AT,
   checkedAt: null,
 };
-const LIFETIME: Entitlement = { premium: true, plan: 'lifetime', expiresAt: null, checkedAt: null };
+const LIFETIME_ENTITLEMENT: Entitlement = {
+  premium: true,
+  plan: 'lifetime',
+  expiresAt: null,
+  checkedAt: null,
+};
 
 describe('hasPremiumAccess', () => {
   it('denies access to the free entitlement', () => {
@@ -22,19 +27,21 @@ describe('hasPremiumAccess', () => {
   });
 
   it('grants access until 1 ms before 7 days after expiresAt', () => {
-    expect(hasPremiumAccess(MONTHLY, new Date('2027-02-07T23:59:59.999Z'))).toBe(true);
+    expect(hasPremiumAccess(MONTHLY_ENTITLEMENT, new Date('2027-02-07T23:59:59.999Z'))).toBe(true);
   });
 
   it('denies access exactly 7 days after expiresAt', () => {
-    expect(hasPremiumAccess(MONTHLY, new Date('2027-02-08T00:00:00.000Z'))).toBe(false);
+    expect(hasPremiumAccess(MONTHLY_ENTITLEMENT, new Date('2027-02-08T00:00:00.000Z'))).toBe(false);
   });
 
   it('gives no grace period when premium is false', () => {
-    expect(hasPremiumAccess({ ...MONTHLY, premium: false }, new Date(EXPIRES_AT))).toBe(false);
+    expect(hasPremiumAccess({ ...MONTHLY_ENTITLEMENT, premium: false }, new Date(EXPIRES_AT))).toBe(
+      false,
+    );
   });
 
   it('never expires the lifetime plan', () => {
-    expect(hasPremiumAccess(LIFETIME, new Date('2127-01-01T00:00:00Z'))).toBe(true);
+    expect(hasPremiumAccess(LIFETIME_ENTITLEMENT, new Date('2127-01-01T00:00:00Z'))).toBe(true);
   });
 });
 
@@ -42,7 +49,7 @@ describe('applyBillingStatus', () => {
   it('replaces the cached entitlement with a status that has a plan', () => {
     const status = { premium: true, plan: 'lifetime', expiresAt: null } as const;
 
-    expect(applyBillingStatus(MONTHLY, status, CHECKED_AT)).toEqual({
+    expect(applyBillingStatus(MONTHLY_ENTITLEMENT, status, CHECKED_AT)).toEqual({
       premium: true,
       plan: 'lifetime',
       expiresAt: null,
@@ -53,7 +60,7 @@ describe('applyBillingStatus', () => {
   it('keeps the last plan and expiresAt when the status has none', () => {
     const status = { premium: false, plan: null, expiresAt: null };
 
-    expect(applyBillingStatus(MONTHLY, status, CHECKED_AT)).toEqual({
+    expect(applyBillingStatus(MONTHLY_ENTITLEMENT, status, CHECKED_AT)).toEqual({
       premium: false,
       plan: 'monthly',
       expiresAt: EXPIRES_AT,
@@ -68,7 +75,7 @@ describe('getPlanStatus', () => {
   });
 
   it('is lifetime with access and no expiresAt', () => {
-    expect(getPlanStatus(LIFETIME, new Date(CHECKED_AT))).toEqual({ kind: 'lifetime' });
+    expect(getPlanStatus(LIFETIME_ENTITLEMENT, new Date(CHECKED_AT))).toEqual({ kind: 'lifetime' });
   });
 
   it.each([
@@ -77,10 +84,10 @@ describe('getPlanStatus', () => {
     ['gracePeriod', '2027-02-07T23:59:59.999Z', '2027-02-08T00:00:00.000Z'],
     ['expired', '2027-02-08T00:00:00.000Z', EXPIRES_AT],
   ])('is %s at %s for a subscription that expires on 1 February', (kind, now, endsAt) => {
-    expect(getPlanStatus(MONTHLY, new Date(now))).toEqual({ kind, endsAt });
+    expect(getPlanStatus(MONTHLY_ENTITLEMENT, new Date(now))).toEqual({ kind, endsAt });
   });
 
-  it.each([MONTHLY, LIFETIME])(
+  it.each([MONTHLY_ENTITLEMENT, LIFETIME_ENTITLEMENT])(
     'is revoked when the $plan plan is withdrawn early',
     (entitlement) => {
       const status = getPlanStatus({ ...entitlement, premium: false }, new Date(CHECKED_AT));

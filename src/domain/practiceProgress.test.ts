@@ -54,7 +54,7 @@ describe('isAnswerEditable', () => {
     ['the current step without an answer', { currentStep: 1, stepAnswers: [] }, false],
     ['a later step', { currentStep: 0, stepAnswers: [] }, false],
     ['any step of a completed practice', { currentStep: 0, completed: true }, true],
-  ])('handles %s', (_description, overrides, isExpectedEditable) => {
-    expect(isAnswerEditable(buildPracticeProgress(overrides), 1)).toBe(isExpectedEditable);
+  ])('for %s (%j) is %s', (_description, overrides, expected) => {
+    expect(isAnswerEditable(buildPracticeProgress(overrides), 1)).toBe(expected);
   });
 });

@@ -1,5 +1,6 @@
 import {
   countCodePoints,
+  getExcerpt,
   normalizeForSearch,
   parseSearchTerms,
   stripNullCharacters,
@@ -48,5 +49,19 @@ describe('parseSearchTerms', () => {
 
   it('returns no terms for a blank query', () => {
     expect(parseSearchTerms('  ')).toEqual([]);
+  });
+});
+
+describe('getExcerpt', () => {
+  it('keeps a text of 320 characters', () => {
+    expect(getExcerpt('a'.repeat(320))).toBe('a'.repeat(320));
+  });
+
+  it('truncates a longer text to its first 320 characters', () => {
+    expect(getExcerpt(`${'a'.repeat(320)}b`)).toBe('a'.repeat(320));
+  });
+
+  it('replaces each run of line breaks with one space', () => {
+    expect(getExcerpt('First.\n\nSecond.\nThird.')).toBe('First. Second. Third.');
   });
 });

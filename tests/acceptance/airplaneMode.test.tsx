@@ -1,30 +1,22 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { STONE_REVEAL_DURATION_MS } from '@/theme/metrics';
-import {
-  advanceTime,
-  launchApp,
-  pressButton,
-  pressControl,
-  selectTab,
-} from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { drawStones, selectCastMode } from '@tests/support/castFlow';
+import { launchApp, pressButton, pressControl, selectTab } from '@tests/support/testApp';
+import { createTestDevice, setRandomSample } from '@tests/support/testDevice';
 
 async function launchOffline(path) {
   const device = await createTestDevice();
   device.switches.add('billingOffline');
   // The sample 0 draws Fehu upright.
-  device.services.randomSource.getRandomUint32.mockReturnValue(0);
+  setRandomSample(device, 0);
   await launchApp(device, path);
 }
 
 async function castSingleStone() {
   await pressButton(/^Single stone/);
-  await pressButton('Continue without a question');
-  await pressButton(/^Digital draw/);
-  await pressButton('Draw the first stone');
-  await advanceTime(STONE_REVEAL_DURATION_MS);
+  await selectCastMode(/^Digital draw/);
+  await drawStones('first');
   await pressButton('Read the stones');
 }
 

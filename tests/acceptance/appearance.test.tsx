@@ -4,8 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 import { create } from 'zustand';
 
-import { launchApp, pressControl } from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { launchApp, launchOnNewDevice, pressControl } from '@tests/support/testApp';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -34,10 +33,8 @@ function isDarkThemeApplied() {
   return screen.UNSAFE_getByType(StatusBar).props.style === 'light';
 }
 
-async function launchSettings(settings = {}) {
-  const device = await createTestDevice({ settings });
-  await launchApp(device, '/settings');
-  return device;
+function launchSettings(settings = {}) {
+  return launchOnNewDevice('/settings', { settings });
 }
 
 beforeEach(() => {

@@ -15,7 +15,7 @@ import {
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
-const EARLY_EXITS = [
+const FLUSH_TRIGGERS = [
   ['going back', () => pressButton('Back')],
   ['going to the background', () => setAppState('background')],
 ];
@@ -49,14 +49,23 @@ describe('a reflection', () => {
     expect(await getStoredReflection()).toBe('Ask first');
   });
 
-  it.each(EARLY_EXITS)('is stored on %s before the debounce ends', async (_exit, leaveScreen) => {
-    await leaveScreen();
+  it.each(FLUSH_TRIGGERS)(
+    'is stored on %s before the debounce ends',
+    async (_description, triggerFlush) => {
+      await triggerFlush();
 
-    expect(await getStoredReflection()).toBe('Ask first');
-  });
+      expect(await getStoredReflection()).toBe('Ask first');
+    },
+  );
 
   it('is not reported as saved before it is stored', () => {
     expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  it('is reported as saved once it is stored', async () => {
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   it('shows in the journal on return', async () => {
@@ -74,7 +83,12 @@ describe('a reflection', () => {
   });
 
   it('does not re-render the reading on a keystroke or its save', async () => {
+    // Reopening the reading verifies that the spy on `getSpread` detects a render.
+    await pressButton('Back');
     const getSpread = jest.spyOn(spreadCatalog, 'getSpread');
+    await pressButton(/^What now/);
+    expect(getSpread).toHaveBeenCalled();
+    getSpread.mockClear();
 
     await enterText('Your reflection', 'Ask first.');
     await advanceTime(AUTOSAVE_DEBOUNCE_MS);
@@ -134,16 +148,19 @@ describe('a reflection whose save fails', () => {
 });
 
 describe('a half-written follow-up', () => {
-  it.each(EARLY_EXITS)('is stored on %s before the debounce ends', async (_exit, leaveScreen) => {
-    await pressButton('Add a follow-up');
-    await enterText(/^Follow-up of/, 'It went bet');
+  it.each(FLUSH_TRIGGERS)(
+    'is stored on %s before the debounce ends',
+    async (_description, triggerFlush) => {
+      await pressButton('Add a follow-up');
+      await enterText(/^Follow-up of/, 'It went bet');
 
-    await leaveScreen();
+      await triggerFlush();
 
-    expect(await listFollowUps(device.executor, ['reading'])).toMatchObject([
-      { text: 'It went bet', localDate: '2027-01-09' },
-    ]);
-  });
+      expect(await listFollowUps(device.executor, ['reading'])).toMatchObject([
+        { text: 'It went bet', localDate: '2027-01-09' },
+      ]);
+    },
+  );
 });
 
 describe('a stone note', () => {

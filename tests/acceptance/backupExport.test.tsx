@@ -1,23 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { getAppState } from '@/db/appStateRepository';
+import { getSharedFile } from '@tests/support/backupFlow';
 import { launchWithPendingSave } from '@tests/support/pendingSave';
-import { launchApp, pressButton } from '@tests/support/testApp';
+import { launchApp, launchOnNewDevice, pressButton } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const SHARE_BUTTON = /^Share a backup/;
 const SAVE_BUTTON = /^Save to a folder/;
-
-async function launchBackup(options?) {
-  const device = await createTestDevice(options);
-  await launchApp(device, '/backup');
-  return device;
-}
-
-function getSharedFile(device) {
-  return device.services.fileService.shareFile.mock.lastCall[0];
-}
 
 function getSharedBackup(device) {
   return JSON.parse(getSharedFile(device).text);
@@ -29,7 +20,7 @@ async function getLastExportedAt(device) {
 
 describe('sharing a backup', () => {
   it('names the file after the local date', async () => {
-    const device = await launchBackup({ time: '2027-01-09T23:30:00Z' });
+    const device = await launchOnNewDevice('/backup', { time: '2027-01-09T23:30:00Z' });
 
     await pressButton(SHARE_BUTTON);
 
@@ -56,17 +47,24 @@ describe('sharing a backup', () => {
     expect(getSharedBackup(device).dailyRunes).toMatchObject([{ note: 'A long day' }]);
   });
 
-  it('exports the stored journal with a warning when a pending save fails', async () => {
+  it('exports the stored journal when a pending save fails', async () => {
     const device = await launchWithPendingSave(/^Backup/);
 
     await pressButton(SHARE_BUTTON);
 
     expect(getSharedBackup(device).dailyRunes).toMatchObject([{ note: null }]);
+  });
+
+  it('shows a warning when a pending save fails', async () => {
+    await launchWithPendingSave(/^Backup/);
+
+    await pressButton(SHARE_BUTTON);
+
     expect(screen.getByText('Your latest text is not in this backup')).toBeOnTheScreen();
   });
 
   it('records the time of the snapshot once the user confirms keeping the file', async () => {
-    const device = await launchBackup({ time: '2027-01-09T08:00:00Z' });
+    const device = await launchOnNewDevice('/backup', { time: '2027-01-09T08:00:00Z' });
     await pressButton(SHARE_BUTTON);
 
     device.clock.time = '2027-01-09T08:05:00Z';
@@ -76,7 +74,7 @@ describe('sharing a backup', () => {
   });
 
   it('records nothing when the user did not keep the file', async () => {
-    const device = await launchBackup();
+    const device = await launchOnNewDevice('/backup');
     await pressButton(SHARE_BUTTON);
 
     await pressButton('No');
@@ -85,7 +83,7 @@ describe('sharing a backup', () => {
   });
 
   it('can be retried after a failure', async () => {
-    const device = await launchBackup();
+    const device = await launchOnNewDevice('/backup');
     device.services.fileService.shareFile.mockRejectedValueOnce(new Error('ENOSPC'));
     await pressButton(SHARE_BUTTON);
 
@@ -97,7 +95,7 @@ describe('sharing a backup', () => {
 
 describe('saving a backup to a directory', () => {
   it('shows as the last export at once', async () => {
-    await launchBackup();
+    await launchOnNewDevice('/backup');
 
     await pressButton(SAVE_BUTTON);
 
@@ -105,7 +103,7 @@ describe('saving a backup to a directory', () => {
   });
 
   it('shows with its date on a later launch', async () => {
-    const device = await launchBackup();
+    const device = await launchOnNewDevice('/backup');
     await pressButton(SAVE_BUTTON);
 
     device.clock.time = '2027-02-01T08:00:00Z';
@@ -115,7 +113,7 @@ describe('saving a backup to a directory', () => {
   });
 
   it('records nothing when the user cancels', async () => {
-    const device = await launchBackup();
+    const device = await launchOnNewDevice('/backup');
     device.services.fileService.saveFileToDirectory.mockResolvedValue('cancelled');
 
     await pressButton(SAVE_BUTTON);
@@ -123,13 +121,21 @@ describe('saving a backup to a directory', () => {
     expect(screen.getByText('None yet')).toBeOnTheScreen();
   });
 
-  it('reports a failed write and records nothing', async () => {
-    const device = await launchBackup();
+  it('reports a failed write', async () => {
+    const device = await launchOnNewDevice('/backup');
     device.services.fileService.saveFileToDirectory.mockRejectedValue(new Error('ENOSPC'));
 
     await pressButton(SAVE_BUTTON);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^The backup could not be exported/);
+  });
+
+  it('records nothing after a failed write', async () => {
+    const device = await launchOnNewDevice('/backup');
+    device.services.fileService.saveFileToDirectory.mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton(SAVE_BUTTON);
+
     expect(await getLastExportedAt(device)).toBeNull();
   });
 
@@ -146,13 +152,13 @@ describe('saving a backup to a directory', () => {
 
 describe('temporary files', () => {
   it('are deleted at launch', async () => {
-    const device = await launchBackup();
+    const device = await launchOnNewDevice('/backup');
 
     expect(device.services.fileService.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
   });
 
   it('stay after sharing, for the receiving app to read', async () => {
-    const { deleteTemporaryFiles } = (await launchBackup()).services.fileService;
+    const { deleteTemporaryFiles } = (await launchOnNewDevice('/backup')).services.fileService;
     deleteTemporaryFiles.mockClear();
 
     await pressButton(SHARE_BUTTON);

@@ -5,24 +5,25 @@ import { countSavedReadings } from '@/db/journalRepository';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { AUTOSAVE_DEBOUNCE_MS } from '@/state/autosaveQueue';
 import { buildBackup, buildDailyRune } from '@tests/support/backupBuilders';
-import { buildPickedFile, importFile, pickFile } from '@tests/support/backupFlow';
-import { buildFollowUp, buildReading } from '@tests/support/builders';
+import {
+  getSharedFile,
+  importFile,
+  launchBackupWithOneReading,
+  pickFile,
+} from '@tests/support/backupFlow';
+import { buildReading, buildReadings } from '@tests/support/builders';
 import { launchWithPendingSave } from '@tests/support/pendingSave';
+import { buildPickedFile } from '@tests/support/pickedFile';
 import { readAllTables } from '@tests/support/readAllTables';
-import { advanceTime, launchApp, pressButton, setAppState } from '@tests/support/testApp';
+import {
+  advanceTime,
+  launchApp,
+  launchOnNewDevice,
+  pressButton,
+  setAppState,
+} from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
-
-async function launchBackupWithOneReading() {
-  const device = await createTestDevice();
-  await insertReading(device.executor, { question: 'What is already here?' });
-  await launchApp(device, '/backup');
-  return device;
-}
-
-function buildReadings(readingCount) {
-  return Array.from({ length: readingCount }, () => buildReading());
-}
 
 describe('importing a backup', () => {
   it('restores every exported reading after a reinstall', async () => {
@@ -31,9 +32,8 @@ describe('importing a backup', () => {
     await insertReading(previousDevice.executor, { question: 'What next?', reflection: 'A\nB' });
     await launchApp(previousDevice, '/backup');
     await pressButton(/^Share a backup/);
-    const [exportedFile] = previousDevice.services.fileService.shareFile.mock.lastCall;
-    const device = await createTestDevice();
-    await launchApp(device, '/backup');
+    const exportedFile = getSharedFile(previousDevice);
+    const device = await launchOnNewDevice('/backup');
 
     await importFile(device, Buffer.from(exportedFile.text));
     await pressButton('Open the journal');
@@ -58,8 +58,7 @@ describe('importing a backup', () => {
 
     await pressButton(/^Share a backup/);
 
-    const [{ text }] = device.services.fileService.shareFile.mock.lastCall;
-    expect(text).toContain('What is already here?');
+    expect(getSharedFile(device).text).toContain('What is already here?');
     expect(screen.getByRole('button', { name: 'Replace my journal' })).toBeEnabled();
   });
 
@@ -158,10 +157,15 @@ describe('an import whose write fails', () => {
     return device;
   }
 
-  it('reports the failure and keeps the journal', async () => {
-    const device = await importWithWriteFailure();
+  it('reports the failure', async () => {
+    await importWithWriteFailure();
 
     expect(screen.getByText('The backup could not be imported')).toBeOnTheScreen();
+  });
+
+  it('keeps the journal', async () => {
+    const device = await importWithWriteFailure();
+
     expect(await countSavedReadings(device.executor)).toBe(1);
   });
 
@@ -183,112 +187,5 @@ describe('an import whose write fails', () => {
     expect((await readAllTables(device.executor)).daily_runes).toMatchObject([
       { note: 'A long day' },
     ]);
-  });
-});
-
-describe('a file that cannot be imported', () => {
-  const reading = buildReading();
-
-  it.each([
-    ['is empty', Buffer.from(''), 'This file is empty', 'It may not have finished copying'],
-    [
-      'is truncated',
-      Buffer.from(JSON.stringify(buildBackup()).slice(0, 80)),
-      'This file is incomplete or damaged',
-      'It may have been cut short',
-    ],
-    [
-      'is not UTF-8',
-      Buffer.from([0xff, 0xfe, 0x7b]),
-      'This file is not readable text',
-      'A backup is UTF-8 text.',
-    ],
-    [
-      'is other JSON',
-      { contacts: [] },
-      'This is not a Kylver backup',
-      'starts with “kylver-backup”',
-    ],
-    [
-      'has a newer version',
-      buildBackup({ version: 2 }),
-      'Kylver needs an update',
-      'made by a newer version',
-    ],
-    [
-      'lacks a top-level key',
-      buildBackup({ followUps: undefined }),
-      'This backup is damaged',
-      '“followUps” is missing or not valid.',
-    ],
-    [
-      'has one invalid record among 500',
-      buildBackup({ readings: [...buildReadings(499), buildReading({ spreadId: 'unknown' })] }),
-      'This backup has a damaged entry',
-      'Reading 500: “spreadId” is missing or not valid.',
-    ],
-    [
-      'has a record that is not an object',
-      buildBackup({ comparisons: [7] }),
-      'This backup has a damaged entry',
-      'Comparison 1 cannot be read.',
-    ],
-    [
-      'has a duplicate id',
-      buildBackup({ readings: [reading, reading] }),
-      'This backup has an entry twice',
-      'Reading 2 has the same identifier as an earlier one.',
-    ],
-    [
-      'has a missing reference',
-      buildBackup({ followUps: [buildFollowUp('absent')] }),
-      'Part of this backup is missing',
-      'Follow-up 1 refers to something that is not in the file (“readingId”).',
-    ],
-  ])('gets its message and changes nothing when it %s', async (_cause, content, title, message) => {
-    const device = await launchBackupWithOneReading();
-    const expectedTables = await readAllTables(device.executor);
-
-    await pickFile(device, buildPickedFile(content));
-
-    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-    expect(screen.getByText(message, { exact: false })).toBeOnTheScreen();
-    expect(await readAllTables(device.executor)).toEqual(expectedTables);
-  });
-
-  it('names the size limit when it is oversized', async () => {
-    const device = await launchBackupWithOneReading();
-
-    await pickFile(device, { ...buildPickedFile(buildBackup()), byteCount: 100_000_001 });
-
-    expect(screen.getByText(/^A backup can be up to 100 MB\./)).toBeOnTheScreen();
-  });
-
-  it('gets a message when reading it fails', async () => {
-    const device = await launchBackupWithOneReading();
-    const file = buildPickedFile(buildBackup());
-    file.readBytes.mockRejectedValue(new Error('EIO'));
-
-    await pickFile(device, file);
-
-    expect(screen.getByText('This file could not be opened')).toBeOnTheScreen();
-  });
-
-  it('gets its message in French', async () => {
-    const device = await createTestDevice({ settings: { language: 'fr' } });
-    await launchApp(device, '/backup');
-
-    await pickFile(device, buildPickedFile(buildBackup({ readings: [7] })), /^Importer une/);
-
-    expect(screen.getByText(/^Tirage 1 : cette entrée est illisible\./)).toBeOnTheScreen();
-  });
-
-  it('can be followed by another file', async () => {
-    const device = await launchBackupWithOneReading();
-    await pickFile(device, buildPickedFile({}));
-
-    await pickFile(device, buildPickedFile(buildBackup()), 'Choose another file');
-
-    expect(screen.getByText('Replace your journal?')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { updateAppState } from '@/db/appStateRepository';
 import { launchApp, pressButton } from '@tests/support/testApp';
-import { insertReading } from '@tests/support/testDatabase';
+import { insertReadings } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const REMINDER_TITLE = 'Time for a backup?';
@@ -11,7 +11,7 @@ const REMINDER_TITLE = 'Time for a backup?';
 async function launchToday({ readingCount = 5, lastExportedAt = null } = {}) {
   const device = await createTestDevice();
   await updateAppState(device.executor, 'installation', { lastExportedAt });
-  for (let index = 0; index < readingCount; index += 1) await insertReading(device.executor);
+  await insertReadings(device.executor, readingCount);
   await launchApp(device);
   return device;
 }

@@ -89,7 +89,7 @@ describe('the question', () => {
       expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
     });
 
-    it('stays whole when the user declines to leave', async () => {
+    it('is not truncated when the user declines to leave', async () => {
       await pressButton('Close');
       await pressButton('Stay');
 

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import { getAppState } from '@/db/appStateRepository';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
@@ -10,6 +9,7 @@ import {
   advanceTime,
   enterText,
   launchApp,
+  launchOnNewDevice,
   pressButton,
   pressControl,
   setAppState,
@@ -17,8 +17,7 @@ import {
 import { createTestDevice } from '@tests/support/testDevice';
 
 async function launchWithSettings(settings, path = '/settings') {
-  const device = await createTestDevice({ settings });
-  await launchApp(device, path);
+  const device = await launchOnNewDevice(path, { settings });
   return { device, scheduler: device.services.reminderScheduler };
 }
 
@@ -43,6 +42,12 @@ describe('the daily reminder', () => {
       body: 'Take a quiet moment with it.',
       channelName: 'Daily reminder',
     });
+  });
+
+  it('is scheduled at launch when it is on', async () => {
+    const { scheduler } = await launchWithSettings({ reminderOn: true });
+
+    expect(scheduler.getScheduledReminder()).toMatchObject({ hour: 8, minute: 0 });
   });
 
   it('is cancelled when it is turned off', async () => {
@@ -107,32 +112,44 @@ describe('the daily reminder', () => {
 });
 
 describe('notification permission', () => {
-  async function toggleWithoutPermission() {
+  async function toggleReminderWithoutPermission() {
     const { device } = await launchWithSettings({ reminderOn: false });
     device.switches.add('notificationsDenied');
     await toggleReminder();
   }
 
-  it('is requested on toggle, and not at launch', async () => {
+  it('is not requested at launch', async () => {
     const device = await createTestDevice();
     const requestPermission = jest.spyOn(device.services.reminderScheduler, 'requestPermission');
+
     await launchApp(device, '/settings');
+
     expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is requested when the reminder is turned on', async () => {
+    const { scheduler } = await launchWithSettings({ reminderOn: false });
+    const requestPermission = jest.spyOn(scheduler, 'requestPermission');
 
     await toggleReminder();
 
     expect(requestPermission).toHaveBeenCalledWith('Daily reminder');
   });
 
-  it('leaves the switch off and links to the system settings when it is denied', async () => {
-    await toggleWithoutPermission();
+  it('leaves the switch off when it is denied', async () => {
+    await toggleReminderWithoutPermission();
 
     expect(getReminderSwitch()).not.toBeChecked();
+  });
+
+  it('links to the system settings when it is denied', async () => {
+    await toggleReminderWithoutPermission();
+
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
 
   it('turns the reminder on when the user returns from granting it', async () => {
-    await toggleWithoutPermission();
+    await toggleReminderWithoutPermission();
 
     await pressButton('Open phone settings');
     await setAppState('active');
@@ -141,7 +158,7 @@ describe('notification permission', () => {
     expect(screen.queryByRole('button', { name: 'Open phone settings' })).toBeNull();
   });
 
-  it('turns the reminder off, and says why, when it is withdrawn', async () => {
+  it('turns the reminder off when it is revoked', async () => {
     const { device, scheduler } = await launchWithSettings({ reminderOn: true });
 
     device.switches.add('notificationsDenied');
@@ -149,6 +166,14 @@ describe('notification permission', () => {
 
     expect(getReminderSwitch()).not.toBeChecked();
     expect(scheduler.getScheduledReminder()).toBeNull();
+  });
+
+  it('shows an explanation when it is revoked', async () => {
+    const { device } = await launchWithSettings({ reminderOn: true });
+
+    device.switches.add('notificationsDenied');
+    await setAppState('active');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/notifications are no longer allowed/);
   });
 });
@@ -185,44 +210,5 @@ describe('an imported reminder', () => {
     await importFile(device, buildBackup());
 
     expect(scheduler.getScheduledReminder()).toBeNull();
-  });
-});
-
-describe('a tap on the reminder', () => {
-  /** Reports a tap synchronously on subscription, as the phone's scheduler does at a cold start. */
-  async function launchFromTap(options?) {
-    const device = await createTestDevice(options);
-    device.services.reminderScheduler.subscribeToTaps = (listener) => {
-      listener();
-      return () => undefined;
-    };
-    await launchApp(device);
-  }
-
-  it.each(['/journal', '/settings'])('opens Today from %s', async (path) => {
-    const { scheduler } = await launchWithSettings({ reminderOn: true }, '/more');
-    act(() => router.navigate(path));
-    await advanceTime();
-
-    act(() => scheduler.simulateTap());
-    await advanceTime();
-
-    expect(screen).toHavePathname('/');
-    expect(router.canDismiss()).toBe(false);
-  });
-
-  it('opens Today when it launches the app', async () => {
-    await launchFromTap();
-
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
-    expect(router.canDismiss()).toBe(false);
-  });
-
-  it('waits for the end of the welcome screen', async () => {
-    await launchFromTap({ isFirstLaunch: true });
-
-    await pressButton('See today’s rune');
-
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 });

@@ -8,14 +8,9 @@ import {
   pressButton,
   setAppState,
 } from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { createTestDevice, setRandomSample } from '@tests/support/testDevice';
 
-const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
-
-/** With a constant sample, the rune is at that index of the row, and is reversed when it is odd. */
-function setRandomSample(device, sample) {
-  device.services.randomSource.getRandomUint32.mockReturnValue(sample);
-}
+const JANUARY_RANGE = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
 async function launchWithUruzReversed(options?) {
   const device = await createTestDevice(options);
@@ -50,7 +45,7 @@ describe('the daily rune', () => {
     device.clock.time = '2027-01-10T08:00:00Z';
     await launchApp(device);
 
-    expect(await listDailyRunes(device.executor, JANUARY)).toEqual([
+    expect(await listDailyRunes(device.executor, JANUARY_RANGE)).toEqual([
       { localDate: '2027-01-09', runeId: 'uruz', reversed: true, note: null },
       { localDate: '2027-01-10', runeId: 'raidho', reversed: false, note: null },
     ]);
@@ -106,7 +101,7 @@ describe('the daily rune', () => {
     device.clock.time = '2027-01-10T00:00:00+01:00';
     await advanceTime(200);
 
-    const dailyRunes = await listDailyRunes(device.executor, JANUARY);
+    const dailyRunes = await listDailyRunes(device.executor, JANUARY_RANGE);
     expect(dailyRunes.map(({ note }) => note)).toEqual(['A long day', null]);
   });
 });

@@ -4,18 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { getInterpretation } from '@/content/interpretationCatalog';
 import { findDraft } from '@/db/draftRepository';
 import { getDigitalDrawCount } from '@/db/drawCounterRepository';
-import { STONE_REVEAL_DURATION_MS } from '@/theme/metrics';
+import { drawStones } from '@tests/support/castFlow';
 import { advanceTime, enterText, launchApp, pressButton, selectTab } from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { createTestDevice, setRandomSample } from '@tests/support/testDevice';
 
 let device;
-
-async function drawStones(...ordinals: string[]) {
-  for (const ordinal of ordinals) {
-    await pressButton(`Draw the ${ordinal} stone`);
-    await advanceTime(STONE_REVEAL_DURATION_MS);
-  }
-}
 
 async function listStoredRuneIds() {
   const draft = await findDraft(device.executor);
@@ -25,7 +18,7 @@ async function listStoredRuneIds() {
 // With every sample 0, each draw takes the first remaining rune, upright.
 beforeEach(async () => {
   device = await createTestDevice();
-  device.services.randomSource.getRandomUint32.mockReturnValue(0);
+  setRandomSample(device, 0);
   await launchApp(device, '/cast');
   await pressButton(/^Three stones/);
   await enterText('Your question', 'What now?');
@@ -146,7 +139,7 @@ describe('a stone whose write fails', () => {
     device.switches.add('writeFailure');
     await drawStones('first');
     device.switches.delete('writeFailure');
-    device.services.randomSource.getRandomUint32.mockReturnValue(10);
+    setRandomSample(device, 10);
   });
 
   it('shows an error', () => {

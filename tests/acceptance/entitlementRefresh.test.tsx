@@ -2,10 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { getAppState } from '@/db/appStateRepository';
 import { SIMULATED_LATENCY_MS } from '@dev/devSwitches';
-import { advanceTime, launchApp, pressButton, setAppState } from '@tests/support/testApp';
+import { FREE_BILLING_STATUS } from '@tests/support/builders';
+import {
+  advanceTime,
+  launchApp,
+  launchOnNewDevice,
+  pressButton,
+  setAppState,
+} from '@tests/support/testApp';
 import { createTestDevice } from '@tests/support/testDevice';
-
-const FREE_STATUS = { premium: false, plan: null, expiresAt: null };
 
 /** Holds the next `getStatus` request. The returned function resolves it with its argument. */
 function deferNextStatus(device) {
@@ -38,8 +43,7 @@ describe('the entitlement refresh', () => {
   });
 
   it('runs again on return to the foreground', async () => {
-    const device = await createTestDevice({ hasPremium: true });
-    await launchApp(device, '/plans');
+    const device = await launchOnNewDevice('/plans', { hasPremium: true });
     device.switches.add('billingExpiry');
 
     await setAppState('active');
@@ -75,21 +79,20 @@ describe('the entitlement refresh', () => {
     await launchApp(device, '/plans');
     await pressButton('Continue');
 
-    await resolveStatus(FREE_STATUS);
+    await resolveStatus(FREE_BILLING_STATUS);
 
     expect(await getCachedEntitlement(device)).toMatchObject({ premium: true, plan: 'annual' });
   });
 
   it('discards a response that was requested during a purchase and arrives after it', async () => {
-    const device = await createTestDevice();
-    await launchApp(device, '/plans');
+    const device = await launchOnNewDevice('/plans');
     device.switches.add('billingSlow');
     await pressButton('Continue');
     const resolveStatus = deferNextStatus(device);
     await setAppState('active');
     await advanceTime(SIMULATED_LATENCY_MS);
 
-    await resolveStatus(FREE_STATUS);
+    await resolveStatus(FREE_BILLING_STATUS);
 
     expect(await getCachedEntitlement(device)).toMatchObject({ premium: true, plan: 'annual' });
   });
@@ -101,7 +104,7 @@ describe('the entitlement refresh', () => {
     device.switches.add('billingLifetime');
     await setAppState('active');
 
-    await resolveStatus(FREE_STATUS);
+    await resolveStatus(FREE_BILLING_STATUS);
 
     expect(await getCachedEntitlement(device)).toMatchObject({ premium: true, plan: 'lifetime' });
   });

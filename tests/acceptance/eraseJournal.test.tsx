@@ -113,13 +113,21 @@ describe('erasing the journal', () => {
     expect(await countSavedReadings(device.executor)).toBe(1);
   });
 
-  it('reports a failed write and keeps the journal', async () => {
+  it('reports a failed write', async () => {
     const device = await openEraseConfirmation();
     device.switches.add('writeFailure');
 
     await confirmErase();
 
     expect(screen.getByRole('alert')).toHaveTextContent('Erasing your journal did not finish.');
+  });
+
+  it('keeps the journal after a failed write', async () => {
+    const device = await openEraseConfirmation();
+    device.switches.add('writeFailure');
+
+    await confirmErase();
+
     expect(await countSavedReadings(device.executor)).toBe(1);
   });
 });

@@ -4,7 +4,7 @@ import { useCalendars, Weekday } from 'expo-localization';
 import { insertDailyRune } from '@tests/support/historyRecords';
 import { launchApp, pressButton, pressControl, setAppState } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
-import { createTestDevice } from '@tests/support/testDevice';
+import { createTestDevice, setRandomSample } from '@tests/support/testDevice';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -101,7 +101,7 @@ describe('the History calendar', () => {
 
   it('shows the rune of a day that begins while it is open', async () => {
     await launchApp(device, '/history');
-    device.services.randomSource.getRandomUint32.mockReturnValue(0);
+    setRandomSample(device, 0);
 
     device.clock.time = '2027-01-10T08:00:00Z';
     await setAppState('active');

@@ -7,6 +7,7 @@ import {
   insertDailyRune,
   insertReviewEvent,
 } from '@tests/support/historyRecords';
+import { deleteOpenReading } from '@tests/support/journalFlow';
 import { enterText, launchApp, pressButton, pressControl } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
@@ -78,8 +79,7 @@ describe('the events of a day in History', () => {
     await launchApp(device, '/history');
     await pressButton(/^Cast · Three stones/);
 
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
 
     expect(screen.getByText('Nothing yet today')).toBeOnTheScreen();
   });

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildStones } from '@tests/support/builders';
 import { insertInsightsJournal } from '@tests/support/insightsJournal';
+import { deleteOpenReading } from '@tests/support/journalFlow';
 import { launchApp, pressButton, pressControl } from '@tests/support/testApp';
-import { insertReading } from '@tests/support/testDatabase';
+import { insertReading, insertReadings } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 let device;
@@ -21,8 +22,7 @@ describe('Insights', () => {
   async function deleteLaguzReading() {
     await pressControl('link', 'Laguz, 1 reading');
     await pressButton(/^Fehu, Laguz, Jera/);
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
   }
 
   it.each([
@@ -112,7 +112,7 @@ describe('Insights by journal size', () => {
   });
 
   it('has no notice about few readings with 20 of them', async () => {
-    for (let index = 0; index < 20; index += 1) await insertReading(device.executor);
+    await insertReadings(device.executor, 20);
 
     await launchApp(device, '/insights');
 

@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStones } from '@tests/support/builders';
-import {
-  advanceTime,
-  enterText,
-  launchApp,
-  pressButton,
-  pressControl,
-  selectTab,
-} from '@tests/support/testApp';
+import { deleteOpenReading, searchJournal } from '@tests/support/journalFlow';
+import { enterText, launchApp, pressButton, pressControl, selectTab } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
-
-const SEARCH_DELAY_MS = 200;
 
 let device;
 
@@ -22,11 +14,6 @@ beforeEach(async () => {
 
 function listQuestions() {
   return screen.queryAllByText(/^About /).map((text) => text.props.children);
-}
-
-async function searchJournal(query) {
-  await enterText('Search your journal', query);
-  await advanceTime(SEARCH_DELAY_MS);
 }
 
 describe('a journal without readings', () => {
@@ -89,7 +76,7 @@ describe('a journal with readings', () => {
     expect(listQuestions()).toEqual(['About été']);
   });
 
-  it('refuses a date range that ends before it starts', async () => {
+  it('rejects a date range that ends before it starts', async () => {
     await pressButton('Dates');
 
     await enterText('To', '2020-01-01');
@@ -132,8 +119,7 @@ describe('a journal with readings', () => {
   it('drops a deleted reading', async () => {
     await pressButton(/^About work/);
 
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
 
     expect(listQuestions()).toEqual(['About été']);
   });

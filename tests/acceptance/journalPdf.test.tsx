@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveFollowUp } from '@/db/followUpRepository';
-import { buildFollowUp, buildWriteContext } from '@tests/support/builders';
 import {
   ESCAPED_TEXT_WITH_MARKUP,
   getSharedPdf,
@@ -9,7 +7,7 @@ import {
   TEXT_WITH_MARKUP,
 } from '@tests/support/sharedPdf';
 import { enterText, launchApp, pressButton, pressControl } from '@tests/support/testApp';
-import { insertReading } from '@tests/support/testDatabase';
+import { insertFollowUp, insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const SHARE_BUTTON = 'Share these readings as a PDF';
@@ -63,7 +61,7 @@ describe('the PDF of the journal', () => {
 
   it('prints a follow-up under its own reading only', async () => {
     const device = await openJournal(READINGS);
-    await saveFollowUp(device.executor, buildFollowUp('reading-2'), buildWriteContext());
+    await insertFollowUp(device.executor, 'reading-2');
 
     await pressButton(SHARE_BUTTON);
 
@@ -144,11 +142,16 @@ describe('sharing the journal', () => {
     expect(getSharedPdf(device).html.match(/<article/g)).toHaveLength(100);
   });
 
-  it('refuses 101 readings and suggests a narrower date range', async () => {
+  it('does not print 101 readings', async () => {
     const device = await shareJournal([...HUNDRED_READINGS, { localDate: '2026-03-01' }]);
 
-    expect(screen.getByText(/up to 100 readings. Choose a shorter period/)).toBeOnTheScreen();
     expect(device.services.pdfService.sharePdf).not.toHaveBeenCalled();
+  });
+
+  it('suggests a narrower date range for 101 readings', async () => {
+    await shareJournal([...HUNDRED_READINGS, { localDate: '2026-03-01' }]);
+
+    expect(screen.getByText(/up to 100 readings. Choose a shorter period/)).toBeOnTheScreen();
   });
 
   it('applies the limit to the matching readings only', async () => {

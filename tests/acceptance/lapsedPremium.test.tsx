@@ -7,6 +7,7 @@ import {
   insertComparison,
   listComparisonNotes,
 } from '@tests/support/comparisonFixtures';
+import { deleteOpenComparison, deleteOpenReading } from '@tests/support/journalFlow';
 import { advanceTime, enterText, launchApp, pressButton } from '@tests/support/testApp';
 
 /** Launches offline, 8 days after the cached subscription expired. */
@@ -55,8 +56,7 @@ describe('after Premium has lapsed', () => {
   it('a comparison can be deleted', async () => {
     const device = await launchAfterGracePeriod('/comparisons/saved');
 
-    await pressButton('Delete this comparison');
-    await pressButton('Delete');
+    await deleteOpenComparison();
 
     expect(await listComparisonNotes(device)).toEqual([]);
   });
@@ -83,8 +83,7 @@ describe('after Premium has lapsed', () => {
   it('a reading of a Premium spread can be deleted', async () => {
     const device = await launchAfterGracePeriod('/readings/cross');
 
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
 
     expect(await findReading(device.executor, 'cross')).toBeNull();
   });

@@ -5,14 +5,10 @@ import {
   createDeviceWithTwoReadings,
   listComparisonNotes,
 } from '@tests/support/comparisonFixtures';
-import {
-  advanceTime,
-  enterText,
-  launchApp,
-  pressButton,
-  setAppState,
-} from '@tests/support/testApp';
+import { searchJournal } from '@tests/support/journalFlow';
+import { enterText, launchApp, pressButton, setAppState } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
+import { TIME_AFTER_GRACE_PERIOD } from '@tests/support/testDevice';
 
 const CROSS_READING = /^Should I move house\?/;
 const THREE_STONE_READING = /^How is the new town\?/;
@@ -40,8 +36,7 @@ describe('picking two readings', () => {
   it('searches the journal', async () => {
     await launchWithTwoReadings('/compare');
 
-    await enterText('Search your journal', 'restless');
-    await advanceTime(200);
+    await searchJournal('restless');
 
     expect(screen.getByRole('button', { name: CROSS_READING })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: THREE_STONE_READING })).toBeNull();
@@ -134,7 +129,7 @@ describe('saving a comparison', () => {
 
   it('opens Plans instead when access has ended since the screen rendered', async () => {
     const device = await fillComparisonForm();
-    device.clock.time = '2027-03-01T08:00:00Z';
+    device.clock.time = TIME_AFTER_GRACE_PERIOD;
 
     await pressButton('Save comparison');
 
@@ -163,7 +158,7 @@ describe('an unsaved note', () => {
 
   it('survives a lapse and a new purchase', async () => {
     const device = await fillComparisonForm();
-    device.clock.time = '2027-03-01T08:00:00Z';
+    device.clock.time = TIME_AFTER_GRACE_PERIOD;
     await setAppState('active');
 
     await pressButton('See plans');

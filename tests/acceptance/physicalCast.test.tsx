@@ -2,17 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { findDraft } from '@/db/draftRepository';
 import { getDigitalDrawCount } from '@/db/drawCounterRepository';
-import { enterText, launchApp, pressButton, pressControl } from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { selectCastMode } from '@tests/support/castFlow';
+import { enterText, launchOnNewDevice, pressButton, pressControl } from '@tests/support/testApp';
 
 let device;
 
 beforeEach(async () => {
-  device = await createTestDevice();
-  await launchApp(device, '/cast');
+  device = await launchOnNewDevice('/cast');
   await pressButton(/^Three stones/);
-  await pressButton('Continue without a question');
-  await pressButton(/^Physical stones/);
+  await selectCastMode(/^Physical stones/);
   await pressControl('radio', 'Fehu');
   await pressButton('Next stone');
 });

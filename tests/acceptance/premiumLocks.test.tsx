@@ -2,29 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { incrementDigitalDrawCount } from '@/db/drawCounterRepository';
 import { countSavedReadings } from '@/db/journalRepository';
-import { STONE_REVEAL_DURATION_MS } from '@/theme/metrics';
-import { advanceTime, launchApp, pressButton, pressControl } from '@tests/support/testApp';
+import { drawStones, saveCast, selectCastMode } from '@tests/support/castFlow';
+import { launchApp, launchOnNewDevice, pressButton, pressControl } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
-import { createTestDevice } from '@tests/support/testDevice';
+import { createTestDevice, TIME_AFTER_GRACE_PERIOD } from '@tests/support/testDevice';
 
 const LIMIT_TITLE = 'No digital draws left today';
-
-async function selectMode(modeLabel) {
-  await pressButton('Continue without a question');
-  await pressButton(modeLabel);
-}
-
-async function drawStones(stoneCount) {
-  for (let index = 0; index < stoneCount; index += 1) {
-    await pressButton(/^Draw the \w+ stone$/);
-    await advanceTime(STONE_REVEAL_DURATION_MS);
-  }
-}
-
-async function saveCast() {
-  await pressButton('Read the stones');
-  await pressButton('Save to journal');
-}
 
 async function startCastAtDrawLimit() {
   const device = await createTestDevice();
@@ -38,17 +21,17 @@ async function startCastAtDrawLimit() {
 
 describe('the daily limit of the free plan', () => {
   it('answers a fourth digital cast with a message and a link to Plans', async () => {
-    await launchApp(await createTestDevice(), '/cast');
+    await launchOnNewDevice('/cast');
     for (let index = 0; index < 3; index += 1) {
       await pressButton(/^Single stone/);
-      await selectMode(/^Digital draw/);
-      await drawStones(1);
+      await selectCastMode(/^Digital draw/);
+      await drawStones('first');
       await saveCast();
       await pressButton('Back');
     }
 
     await pressButton(/^Single stone/);
-    await selectMode(/^Digital draw/);
+    await selectCastMode(/^Digital draw/);
 
     expect(screen.getByRole('heading', { name: LIMIT_TITLE })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
@@ -57,7 +40,7 @@ describe('the daily limit of the free plan', () => {
   it('still allows a physical cast', async () => {
     const device = await startCastAtDrawLimit();
 
-    await selectMode(/^Physical stones/);
+    await selectCastMode(/^Physical stones/);
     await pressControl('radio', 'Fehu');
     await saveCast();
 
@@ -66,7 +49,7 @@ describe('the daily limit of the free plan', () => {
 
   it('is lifted by a purchase from its message', async () => {
     await startCastAtDrawLimit();
-    await selectMode(/^Digital draw/);
+    await selectCastMode(/^Digital draw/);
     await pressButton('See plans');
     await pressButton('Continue');
 
@@ -78,7 +61,7 @@ describe('the daily limit of the free plan', () => {
 
 describe('a Premium spread', () => {
   it('is locked on the free plan and opens Plans', async () => {
-    await launchApp(await createTestDevice(), '/cast');
+    await launchOnNewDevice('/cast');
 
     await pressButton(/^The cross, .*, needs Premium$/);
 
@@ -87,30 +70,28 @@ describe('a Premium spread', () => {
   });
 
   it('can be cast after a purchase', async () => {
-    const device = await createTestDevice();
-    await launchApp(device, '/cast');
+    const device = await launchOnNewDevice('/cast');
     await pressButton(/^The cross/);
     await pressButton('Continue');
 
     await pressButton(/^The cross/);
-    await selectMode(/^Digital draw/);
-    await drawStones(5);
+    await selectCastMode(/^Digital draw/);
+    await drawStones('first', 'second', 'third', 'fourth', 'fifth');
     await saveCast();
 
     expect(await countSavedReadings(device.executor)).toBe(1);
   });
 
   it('can be finished after Premium lapses', async () => {
-    const device = await createTestDevice({ hasPremium: true });
-    await launchApp(device, '/cast');
+    const device = await launchOnNewDevice('/cast', { hasPremium: true });
     await pressButton(/^The cross/);
-    await selectMode(/^Digital draw/);
-    await drawStones(2);
-    device.clock.time = '2027-03-01T08:00:00Z';
+    await selectCastMode(/^Digital draw/);
+    await drawStones('first', 'second');
+    device.clock.time = TIME_AFTER_GRACE_PERIOD;
     await launchApp(device);
 
     await pressButton(/^Resume/);
-    await drawStones(3);
+    await drawStones('third', 'fourth', 'fifth');
     await saveCast();
 
     expect(await countSavedReadings(device.executor)).toBe(1);
@@ -135,7 +116,7 @@ describe('offline, a plan that expired on 8 February at 08:41', () => {
 
 describe('a deep link on the free plan', () => {
   it('does not start a Premium spread', async () => {
-    await launchApp(await createTestDevice(), '/casting?spreadId=cross');
+    await launchOnNewDevice('/casting?spreadId=cross');
 
     expect(screen.getByRole('heading', { name: 'No cast in progress' })).toBeOnTheScreen();
   });

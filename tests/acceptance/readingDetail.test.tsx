@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { listFollowUps, saveFollowUp } from '@/db/followUpRepository';
+import { listFollowUps } from '@/db/followUpRepository';
 import { findReading } from '@/db/readingRepository';
 import { AUTOSAVE_DEBOUNCE_MS } from '@/state/autosaveQueue';
-import { buildFollowUp, buildWriteContext } from '@tests/support/builders';
+import { deleteOpenReading } from '@tests/support/journalFlow';
 import { advanceTime, enterText, launchApp, pressButton } from '@tests/support/testApp';
-import { insertReading } from '@tests/support/testDatabase';
+import { insertFollowUp, insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 let device;
@@ -29,21 +29,27 @@ async function getStoredTags() {
   return (await findReading(device.executor, 'reading')).tags;
 }
 
-describe('a tag', () => {
-  it('appears with a follow-up after both are added', async () => {
+describe('a reading with a new tag and follow-up, after a restart', () => {
+  beforeEach(async () => {
     await openReading();
     await enterTag(' work ');
     await pressButton('Add');
     await pressButton('Add a follow-up');
     await enterText(/^Follow-up of/, 'It went well.');
     await advanceTime(AUTOSAVE_DEBOUNCE_MS);
-
     await launchApp(device, '/readings/reading');
-
-    expect(screen.getByRole('button', { name: 'Remove the tag work' })).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Follow-up of/)).toHaveDisplayValue('It went well.');
   });
 
+  it('shows the tag', () => {
+    expect(screen.getByRole('button', { name: 'Remove the tag work' })).toBeOnTheScreen();
+  });
+
+  it('shows the follow-up', () => {
+    expect(screen.getByLabelText(/^Follow-up of/)).toHaveDisplayValue('It went well.');
+  });
+});
+
+describe('a tag', () => {
   it('takes the spelling that the journal already has', async () => {
     await openReading();
 
@@ -105,9 +111,9 @@ describe('deleting a follow-up', () => {
 describe('deleting a reading', () => {
   beforeEach(() => openReading());
 
-  it('warns how many follow-ups and comparisons go with it', async () => {
-    await saveFollowUp(device.executor, buildFollowUp('reading'), buildWriteContext());
-    await saveFollowUp(device.executor, buildFollowUp('reading'), buildWriteContext());
+  it('warns how many follow-ups and comparisons are deleted with it', async () => {
+    await insertFollowUp(device.executor, 'reading');
+    await insertFollowUp(device.executor, 'reading');
     await device.executor.execAsync(
       `INSERT INTO comparisons VALUES ('comparison', 'other', 'reading', '', '')`,
     );
@@ -123,8 +129,7 @@ describe('deleting a reading', () => {
 
   it('cannot be retried from another screen after it fails', async () => {
     device.switches.add('writeFailure');
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 
     await pressButton('Back');

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveFollowUp } from '@/db/followUpRepository';
 import { saveRuneNote } from '@/db/runeNoteRepository';
-import { buildFollowUp, buildStones, buildWriteContext } from '@tests/support/builders';
+import { buildStones, buildWriteContext } from '@tests/support/builders';
 import {
   ESCAPED_TEXT_WITH_MARKUP,
   getSharedPdf,
@@ -11,7 +10,7 @@ import {
   TEXT_WITH_MARKUP,
 } from '@tests/support/sharedPdf';
 import { enterText, launchApp, pressButton } from '@tests/support/testApp';
-import { insertReading } from '@tests/support/testDatabase';
+import { insertFollowUp, insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
 
 const READING_ID = 'reading-1';
@@ -29,11 +28,7 @@ async function openReading(
   await insertReading(executor, { id: READING_ID, localDate: '2027-01-02', stones, ...overrides });
   await saveRuneNote(executor, { runeId: 'ansuz', text: runeNote }, buildWriteContext());
   if (followUp !== null) {
-    await saveFollowUp(
-      executor,
-      buildFollowUp(READING_ID, { text: followUp }),
-      buildWriteContext(),
-    );
+    await insertFollowUp(executor, READING_ID, { text: followUp });
   }
   await launchApp(device, `/readings/${READING_ID}`);
   return device;

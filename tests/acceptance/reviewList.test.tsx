@@ -122,7 +122,7 @@ describe('the review list', () => {
   it.each([
     ['Clear', []],
     ['Cancel', ['fehu:name']],
-  ])('obeys "%s" in the confirmation to clear it', async (buttonName, expectedKeys) => {
+  ])('applies "%s" in the confirmation to clear it', async (buttonName, expectedKeys) => {
     const device = await launchWithItems('/review', [{ runeId: 'fehu' }]);
 
     await pressButton('Clear the list');

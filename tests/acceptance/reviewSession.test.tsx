@@ -7,14 +7,14 @@ import {
   listReviewSessions,
 } from '@tests/support/learningRecords';
 import { launchApp, pressButton } from '@tests/support/testApp';
-import { createTestDevice } from '@tests/support/testDevice';
+import { createTestDevice, setRandomSample } from '@tests/support/testDevice';
 
 const FEHU_AND_URUZ = [{ runeId: 'fehu' }, { runeId: 'uruz' }];
 
 /** With a constant sample of 0, the cards come in the order of `items`. */
 async function launchReview(items, path = '/review/session') {
   const device = await createTestDevice();
-  device.services.randomSource.getRandomUint32.mockReturnValue(0);
+  setRandomSample(device, 0);
   await insertReviewItems(device.executor, items);
   await launchApp(device, path);
   return device;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findReading } from '@/db/readingRepository';
+import { deleteOpenReading } from '@tests/support/journalFlow';
 import { enterText, launchApp, pressButton } from '@tests/support/testApp';
 import { insertReading } from '@tests/support/testDatabase';
 import { createTestDevice } from '@tests/support/testDevice';
@@ -90,8 +91,7 @@ describe('an overdue revisit opened from Today', () => {
   });
 
   it('leaves Today once its reading is deleted', async () => {
-    await pressButton('Delete this reading');
-    await pressButton('Delete');
+    await deleteOpenReading();
 
     expect(isListedOnToday()).toBe(false);
   });

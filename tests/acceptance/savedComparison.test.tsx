@@ -5,9 +5,10 @@ import {
   insertComparison,
   listComparisonNotes,
 } from '@tests/support/comparisonFixtures';
+import { deleteOpenComparison } from '@tests/support/journalFlow';
 import { enterText, launchApp, pressButton, pressControl } from '@tests/support/testApp';
 
-async function openList(comparisonId?) {
+async function openComparisonList(comparisonId?) {
   const device = await createDeviceWithTwoReadings();
   await insertComparison(device, comparisonId);
   await launchApp(device, '/comparisons');
@@ -15,7 +16,7 @@ async function openList(comparisonId?) {
 }
 
 async function openComparison(comparisonId?) {
-  const device = await openList(comparisonId);
+  const device = await openComparisonList(comparisonId);
   await pressButton(/Compared on January 9$/);
   return device;
 }
@@ -92,8 +93,7 @@ describe('deleting a comparison', () => {
   it('returns from the comparison to the emptied list', async () => {
     await openComparison();
 
-    await pressButton('Delete this comparison');
-    await pressButton('Delete');
+    await deleteOpenComparison();
 
     expect(screen.getByRole('heading', { name: 'Two readings, side by side' })).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('deleting a comparison', () => {
     ['Delete', []],
     ['Cancel', ['Calmer now.']],
   ])('from the list leaves, after %s, the notes %j', async (buttonLabel, expectedNotes) => {
-    const device = await openList();
+    const device = await openComparisonList();
     await pressButton(/^Delete the comparison of/);
 
     await pressButton(buttonLabel);
@@ -113,8 +113,7 @@ describe('deleting a comparison', () => {
   it('cannot be retried from another screen after it fails', async () => {
     const device = await openComparison();
     device.switches.add('writeFailure');
-    await pressButton('Delete this comparison');
-    await pressButton('Delete');
+    await deleteOpenComparison();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 
     await pressButton('Back');

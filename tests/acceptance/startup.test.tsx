@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import * as runeCatalog from '@/content/runeCatalog';
-import { launchApp, pressButton } from '@tests/support/testApp';
+import { launchApp, launchOnNewDevice, pressButton } from '@tests/support/testApp';
 import { createTestDevice } from '@tests/support/testDevice';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -42,8 +42,7 @@ describe('the splash screen', () => {
 
 describe('the welcome screen', () => {
   it('shows only on the first launch', async () => {
-    device = await createTestDevice({ isFirstLaunch: true });
-    await launchApp(device);
+    device = await launchOnNewDevice('/', { isFirstLaunch: true });
     await pressButton('See today’s rune');
 
     await launchApp(device);
@@ -88,7 +87,7 @@ describe('an unknown route or id', () => {
   });
 
   it('is explained in the language of the settings', async () => {
-    await launchApp(await createTestDevice({ settings: { language: 'fr' } }), '/nowhere');
+    await launchOnNewDevice('/nowhere', { settings: { language: 'fr' } });
 
     expect(screen.getByRole('heading', { name: 'Cette page est introuvable' })).toBeOnTheScreen();
   });
@@ -100,7 +99,7 @@ describe('a screen that throws while rendering', () => {
     const getRune = jest.spyOn(runeCatalog, 'getRune').mockImplementation(() => {
       throw new Error('injected failure');
     });
-    await launchApp(await createTestDevice({ settings: { language: 'fr' } }), '/runes/fehu');
+    await launchOnNewDevice('/runes/fehu', { settings: { language: 'fr' } });
     getRune.mockRestore();
     logError.mockClear();
   });

@@ -1,18 +1,22 @@
-import { advanceTime, pressButton } from './testApp';
-import type { TestDevice } from './testDevice';
+import type { JsonFile } from '@/services/fileService';
+
+import { buildPickedFile } from './pickedFile';
+import { advanceTime, launchApp, pressButton } from './testApp';
+import { insertReading } from './testDatabase';
+import { createTestDevice, type TestDevice } from './testDevice';
 
 /** Exceeds the two animation frames of `waitForPaint`. */
 export const PAINT_DELAY_MS = 50;
 
-/** Builds a picked file from bytes, or from the JSON of any other `content`. */
-export function buildPickedFile(content: Uint8Array | object) {
-  const bytes = ArrayBuffer.isView(content) ? content : Buffer.from(JSON.stringify(content));
-  return {
-    fileName: 'kylver-backup-2027-01-09.json',
-    byteCount: bytes.byteLength,
-    readBytes: jest.fn().mockResolvedValue(bytes),
-    dispose: jest.fn(),
-  };
+export async function launchBackupWithOneReading() {
+  const device = await createTestDevice();
+  await insertReading(device.executor, { question: 'What is already here?' });
+  await launchApp(device, '/backup');
+  return device;
+}
+
+export function getSharedFile({ services }: TestDevice): JsonFile {
+  return services.fileService.shareFile.mock.lastCall[0];
 }
 
 /** Picks `file` on the Backup screen, and waits for its validation. */

@@ -6,6 +6,7 @@ import type { WriteContext } from '@/domain/writeContext';
 
 export const TEST_TIMESTAMP = '2027-01-09T08:41:00.000Z';
 export const TEST_LOCAL_DATE = '2027-01-09';
+export const FREE_BILLING_STATUS = { premium: false, plan: null, expiresAt: null };
 
 export function buildWriteContext(overrides: Partial<WriteContext> = {}): WriteContext {
   return {
@@ -43,6 +44,10 @@ export function buildReading(overrides: Partial<Reading> = {}): Reading {
     revisitDone: false,
     ...overrides,
   };
+}
+
+export function buildReadings(readingCount: number): Reading[] {
+  return Array.from({ length: readingCount }, () => buildReading());
 }
 
 export function buildFollowUp(readingId: string, overrides: Partial<FollowUp> = {}): FollowUp {

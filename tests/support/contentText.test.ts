@@ -1,4 +1,9 @@
-import { collectStrings, findDuplicates, findOutsideWordRange, splitWords } from './contentText';
+import {
+  collectStrings,
+  findDuplicates,
+  findTextsOutsideWordRange,
+  splitWords,
+} from './contentText';
 
 describe('collectStrings', () => {
   it('returns the strings of one language from nested objects and arrays', () => {
@@ -18,9 +23,12 @@ describe('splitWords', () => {
   });
 });
 
-describe('findOutsideWordRange', () => {
+describe('findTextsOutsideWordRange', () => {
   it('treats min and max as inclusive', () => {
-    expect(findOutsideWordRange(['a', 'a b', 'a b c', 'a b c d'], 2, 3)).toEqual(['a', 'a b c d']);
+    expect(findTextsOutsideWordRange(['a', 'a b', 'a b c', 'a b c d'], 2, 3)).toEqual([
+      'a',
+      'a b c d',
+    ]);
   });
 });
 

@@ -14,7 +14,7 @@ export function splitWords(text: string): string[] {
 }
 
 /** Returns the entries of `texts` whose word count is below `min` or above `max`. */
-export function findOutsideWordRange(texts: string[], min: number, max: number): string[] {
+export function findTextsOutsideWordRange(texts: string[], min: number, max: number): string[] {
   return texts.filter((text) => {
     const wordCount = splitWords(text).length;
     return wordCount < min || wordCount > max;

@@ -1,9 +1,10 @@
-import { recordActivity } from '@/db/activityRepository';
+import { createComparison } from '@/db/comparisonRepository';
 import { getOrCreateDailyRune } from '@/db/dailyRuneRepository';
-import { insertRows } from '@/db/insertRows';
+import { saveReviewSession } from '@/db/reviewRepository';
 import type { SqlExecutor } from '@/db/sqlExecutor';
 
-import { buildWriteContext, TEST_TIMESTAMP } from './builders';
+import { buildReviewSession } from './backupBuilders';
+import { buildWriteContext } from './builders';
 import { insertReading } from './testDatabase';
 
 /** Stores Laguz reversed as the rune of `localDate`. */
@@ -12,25 +13,18 @@ export function insertDailyRune(executor: SqlExecutor, localDate: string) {
 }
 
 /** Stores "session-1", with 7 of 8 items known, and its event on `TEST_LOCAL_DATE`. */
-export async function insertReviewEvent(executor: SqlExecutor) {
-  await insertRows(executor, 'review_sessions', [
-    { id: 'session-1', known_count: 7, total_count: 8 },
-  ]);
-  await recordActivity(executor, { type: 'review', refId: 'session-1' }, buildWriteContext());
+export function insertReviewEvent(executor: SqlExecutor) {
+  const session = buildReviewSession({ id: 'session-1', knownCount: 7, totalCount: 8 });
+  return saveReviewSession(executor, session, buildWriteContext());
 }
 
 /** Stores "comparison-1", of two readings from 2026, and its event on `TEST_LOCAL_DATE`. */
 export async function insertComparisonEvent(executor: SqlExecutor) {
   await insertReading(executor, { id: 'spring', localDate: '2026-04-01', question: 'Stay?' });
   await insertReading(executor, { id: 'autumn', localDate: '2026-10-01', question: 'Go?' });
-  await insertRows(executor, 'comparisons', [
-    {
-      id: 'comparison-1',
-      reading_a_id: 'spring',
-      reading_b_id: 'autumn',
-      created_at: TEST_TIMESTAMP,
-      note: '',
-    },
-  ]);
-  await recordActivity(executor, { type: 'compare', refId: 'comparison-1' }, buildWriteContext());
+  await createComparison(
+    executor,
+    { readingAId: 'spring', readingBId: 'autumn', note: '' },
+    buildWriteContext({ createId: () => 'comparison-1' }),
+  );
 }

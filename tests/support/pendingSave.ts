@@ -1,13 +1,11 @@
-import { enterText, launchApp, pressButton, selectTab } from './testApp';
-import { createTestDevice } from './testDevice';
+import { enterText, launchOnNewDevice, pressButton, selectTab } from './testApp';
 
 /**
  * Types the daily note "A long day" with `writeFailure` on, so that its save stays pending, then
  * opens the row of the More tab named `rowName`. The switch stays on.
  */
 export async function launchWithPendingSave(rowName: RegExp) {
-  const device = await createTestDevice();
-  await launchApp(device);
+  const device = await launchOnNewDevice('/');
   device.switches.add('writeFailure');
   await enterText('Note on the day', 'A long day');
   await selectTab('More');

@@ -5,7 +5,7 @@ import { AppState, TextInput, type AppStateStatus } from 'react-native';
 import type { DateTimeInputProps } from '@/components/fields/dateTimeInput';
 import { DependencyProvider } from '@/features/startup';
 
-import type { TestDevice } from './testDevice';
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 
 type Name = string | RegExp;
 
@@ -26,14 +26,14 @@ export async function advanceTime(durationMs = 0) {
   }
 }
 
-async function quitApp() {
+async function unmountApp() {
   await cleanupAsync();
   jest.clearAllTimers();
 }
 
-/** Renders the real routes at `path`. It first quits the app if it is running. */
+/** Renders the real routes at `path`. It first unmounts the app if it is mounted. */
 export async function launchApp({ services }: TestDevice, path = '/') {
-  await quitApp();
+  await unmountApp();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -49,9 +49,19 @@ export async function launchApp({ services }: TestDevice, path = '/') {
   await advanceTime();
 }
 
+export async function launchOnNewDevice(path: string, options?: TestDeviceOptions) {
+  const device = await createTestDevice(options);
+  await launchApp(device, path);
+  return device;
+}
+
 export async function setAppState(status: AppStateStatus) {
   act(() => appStateListeners.forEach((listener) => listener(status)));
   await advanceTime();
+}
+
+export function getButton(name: Name) {
+  return screen.getByRole('button', { name });
 }
 
 export async function pressControl(role: string, name: Name) {

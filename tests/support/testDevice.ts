@@ -4,7 +4,7 @@ import { updateAppState } from '@/db/appStateRepository';
 import type { SqlExecutor } from '@/db/sqlExecutor';
 import type { Settings } from '@/domain/settings';
 import { openFaultyConnection } from '@dev/databaseFaults';
-import type { DevSwitches } from '@dev/devSwitches';
+import type { DevSwitches, DevSwitchName } from '@dev/devSwitches';
 import { createFakeBilling } from '@dev/fakeBilling';
 import { createFakeReminderScheduler } from '@dev/fakeReminderScheduler';
 import { createSeededUint32Generator } from '@dev/sampleData/seededRandom';
@@ -12,13 +12,18 @@ import { createSeededUint32Generator } from '@dev/sampleData/seededRandom';
 import { TEST_TIMESTAMP } from './builders';
 import { openTestExecutor } from './testDatabase';
 
-type Options = {
+/** Later than the grace period of the plan that `hasPremium` buys at `TEST_TIMESTAMP`. */
+export const TIME_AFTER_GRACE_PERIOD = '2027-03-01T08:00:00Z';
+
+export type TestDeviceOptions = {
   time?: string;
   timeZone?: string;
   /** Buys the monthly plan at `time`, so that it expires 30 days later. */
   hasPremium?: boolean;
   settings?: Partial<Settings>;
   isFirstLaunch?: boolean;
+  /** The switches to turn on, after the purchase of `hasPremium`. */
+  switchNames?: DevSwitchName[];
 };
 
 function createTestServices(
@@ -67,7 +72,8 @@ export async function createTestDevice({
   hasPremium = false,
   settings = {},
   isFirstLaunch = false,
-}: Options = {}) {
+  switchNames = [],
+}: TestDeviceOptions = {}) {
   const executor = await openTestExecutor();
   const switches: DevSwitches = new Set();
   const clock = { time, timeZone };
@@ -79,7 +85,16 @@ export async function createTestDevice({
     const status = await services.billingService.purchase('monthly');
     await updateAppState(executor, 'entitlement', { ...status, checkedAt: time });
   }
+  switchNames.forEach((switchName) => switches.add(switchName));
   return { executor, switches, clock, services };
 }
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
+
+/**
+ * Makes the random source return `sample` on every call. A draw then takes the remaining rune at
+ * that index, reversed when `sample` is odd.
+ */
+export function setRandomSample({ services }: TestDevice, sample: number) {
+  services.randomSource.getRandomUint32.mockReturnValue(sample);
+}

@@ -1,16 +1,10 @@
 import { buildBackup } from '@tests/support/backupBuilders';
+import { buildPickedFile } from '@tests/support/pickedFile';
 
 import { buildBackupFile, readBackupFile } from './backupFile';
 
-function buildPickedFile(overrides = {}) {
-  const bytes = Buffer.from(JSON.stringify(buildBackup()));
-  return {
-    fileName: 'backup.json',
-    byteCount: bytes.length,
-    readBytes: jest.fn().mockResolvedValue(bytes),
-    dispose: jest.fn(),
-    ...overrides,
-  };
+function buildPickedBackup(overrides) {
+  return { ...buildPickedFile(buildBackup()), ...overrides };
 }
 
 describe('buildBackupFile', () => {
@@ -23,13 +17,13 @@ describe('buildBackupFile', () => {
 
 describe('readBackupFile', () => {
   it('parses a file of exactly 100 MB', async () => {
-    const result = await readBackupFile(buildPickedFile({ byteCount: 100_000_000 }), 'UTC');
+    const result = await readBackupFile(buildPickedBackup({ byteCount: 100_000_000 }), 'UTC');
 
     expect(result).toEqual({ kind: 'valid', backup: buildBackup() });
   });
 
   it('rejects a file above 100 MB without reading it', async () => {
-    const file = buildPickedFile({ byteCount: 100_000_001 });
+    const file = buildPickedBackup({ byteCount: 100_000_001 });
 
     expect(await readBackupFile(file, 'UTC')).toEqual({ kind: 'tooLarge', byteCount: 100_000_001 });
     expect(file.readBytes).not.toHaveBeenCalled();
@@ -39,7 +33,7 @@ describe('readBackupFile', () => {
     ['a valid file', {}],
     ['an oversized file', { byteCount: 100_000_001 }],
   ])('disposes of %s', async (_description, overrides) => {
-    const file = buildPickedFile(overrides);
+    const file = buildPickedBackup(overrides);
 
     await readBackupFile(file, 'UTC');
 
@@ -47,7 +41,7 @@ describe('readBackupFile', () => {
   });
 
   it('disposes of a file that fails to read', async () => {
-    const file = buildPickedFile({ readBytes: () => Promise.reject(new Error('read failed')) });
+    const file = buildPickedBackup({ readBytes: () => Promise.reject(new Error('read failed')) });
 
     await expect(readBackupFile(file, 'UTC')).rejects.toThrow('read failed');
     expect(file.dispose).toHaveBeenCalledTimes(1);

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { readBackup } from '@/db/backupExport';
 import { importBackup } from '@/db/backupImport';
 import { backupArbitrary } from '@tests/support/backupArbitrary';
+import { IMPORT_OPTIONS } from '@tests/support/backupFixtures';
 import { getValidBackup } from '@tests/support/backupParsing';
 import { TEST_LOCAL_DATE } from '@tests/support/builders';
 import { openTestExecutor } from '@tests/support/testDatabase';
@@ -12,7 +13,7 @@ import { parseBackupFile } from './parseBackupFile';
 
 async function openDatabaseWith(backup) {
   const executor = await openTestExecutor();
-  await importBackup(executor, backup, { today: TEST_LOCAL_DATE, hasReminderPermission: true });
+  await importBackup(executor, backup, IMPORT_OPTIONS);
   return executor;
 }
 

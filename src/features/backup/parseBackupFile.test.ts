@@ -1,6 +1,6 @@
 import { buildBackup } from '@tests/support/backupBuilders';
 import { parseBackupWith } from '@tests/support/backupParsing';
-import { buildFollowUp, buildReading } from '@tests/support/builders';
+import { buildFollowUp, buildReading, buildReadings } from '@tests/support/builders';
 
 import { parseBackupFile } from './parseBackupFile';
 
@@ -99,7 +99,7 @@ describe('version', () => {
 
 describe('error location', () => {
   it('names the one invalid record among 500', () => {
-    const readings = Array.from({ length: 500 }, () => buildReading());
+    const readings = buildReadings(500);
     readings[316].stones[2].runeId = 'wyrd';
 
     expect(parseBackupWith({ readings })).toEqual({

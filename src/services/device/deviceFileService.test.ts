@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { createCacheFile, readSharedFile } from '@tests/support/deviceFiles';
+
 import type { FileService } from '../fileService';
 import { createDeviceFileService } from './deviceFileService';
 
@@ -23,20 +25,11 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function createCacheFile(relativePath: string, content: string | Uint8Array) {
-  const file = new File(Paths.cache, relativePath);
-  file.create({ intermediates: true });
-  file.write(content);
-  return file;
-}
-
 function throwDiskFullError(): never {
   throw new Error('ENOSPC');
 }
 
 describe('shareFile', () => {
-  const readSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
-
   it('shares a JSON file named fileName', async () => {
     await fileService.shareFile(BACKUP);
 

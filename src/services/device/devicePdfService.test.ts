@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { createCacheFile, readSharedFile } from '@tests/support/deviceFiles';
+
 import { devicePdfService } from './devicePdfService';
 
 // expo-file-system runs on the in-memory native module that it publishes for Jest.
@@ -37,13 +39,9 @@ function createFontAsset(moduleId: number) {
 
 /** Stores `html` as the content of the PDF file. */
 async function printToFile({ html }: { html: string }) {
-  const pdfFile = new File(Paths.cache, 'Print/5f0c.pdf');
-  pdfFile.create({ intermediates: true });
-  pdfFile.write(html);
+  const pdfFile = createCacheFile('Print/5f0c.pdf', html);
   return { uri: pdfFile.uri, numberOfPages: 1 };
 }
-
-const readSharedFile = () => new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
 
 beforeEach(() => {
   jest.clearAllMocks();
