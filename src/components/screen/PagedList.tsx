@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { PagedQuery } from '@/state/usePagedQuery';
 import { GUTTER } from '@/theme/metrics';
 
+import { ListCell } from './ListCell';
 import { CONTENT_COLUMN_CLASS, useBottomInset } from './ScreenFrame';
 import { QueryView } from '../states/QueryView';
 
@@ -44,6 +45,7 @@ export function PagedList<Item>({
     <FlashList
       ref={listRef}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View className={`pb-2.5 ${CONTENT_COLUMN_CLASS}`}>

@@ -7,7 +7,7 @@ import { GUTTER } from '@/theme/metrics';
 import { CONTENT_COLUMN_CLASS, ScreenFrame, useBottomInset } from './ScreenFrame';
 
 /** The distance kept between the caret and the keyboard. It fits the status line of a field. */
-export const CARET_CLEARANCE = 96;
+const CARET_CLEARANCE = 96;
 
 type Props = {
   header?: ReactNode;
