@@ -7,7 +7,7 @@ import { simulateLatency, type DevSwitches } from './devSwitches';
 
 const STORAGE_KEY = 'fakeBillingStatus';
 
-const DEFAULT_PLANS: Plan[] = [
+const PLANS: Plan[] = [
   { id: 'monthly', price: '€2.99' },
   { id: 'annual', price: '€19.99' },
   { id: 'lifetime', price: '€49.99' },
@@ -29,16 +29,10 @@ type Options = {
   clock: Clock;
   switches: DevSwitches;
   storage: PurchaseStorage;
-  plans?: Plan[];
 };
 
 /** A store that charges nothing. Its subscriptions do not renew. */
-export function createFakeBilling({
-  clock,
-  switches,
-  storage,
-  plans = DEFAULT_PLANS,
-}: Options): BillingService {
+export function createFakeBilling({ clock, switches, storage }: Options): BillingService {
   function getTimestampInDays(dayCount: number): string {
     return new Date(clock.getCurrentTime().getTime() + dayCount * MS_PER_DAY).toISOString();
   }
@@ -70,7 +64,7 @@ export function createFakeBilling({
   return {
     async getPlans() {
       await simulateRequest();
-      return switches.has('billingNoPlans') ? [] : plans;
+      return switches.has('billingNoPlans') ? [] : PLANS;
     },
     async purchase(planId) {
       await simulateRequest();

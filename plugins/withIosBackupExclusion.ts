@@ -17,7 +17,7 @@ const EXCLUSION_SOURCE = `    do {
     }`;
 
 /** Inserts `EXCLUSION_SOURCE` once. Throws if no line of `appDelegateSource` matches the anchor. */
-export function insertBackupExclusion(appDelegateSource: string): string {
+function insertBackupExclusion(appDelegateSource: string): string {
   return CodeGenerator.mergeContents({
     src: appDelegateSource,
     newSrc: EXCLUSION_SOURCE,

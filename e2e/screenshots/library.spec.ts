@@ -3,7 +3,7 @@ import { test } from '../support/fixtures';
 test('Library @main', async ({ app, t, capture }) => {
   await app.open('/library');
   await capture('library');
-  await app.enterText(t('library.search'), 'az');
+  await app.enterText(t('library.search'), 'jo');
   await capture('library-search');
   await app.enterText(t('library.search'), 'zzz');
   await capture('library-no-match');

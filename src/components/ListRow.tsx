@@ -34,10 +34,10 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactNode {
-  const hasRoomForLeading = useFontRelativeWidth() >= MIN_WIDTH_FOR_LEADING;
+  const isLeadingVisible = useFontRelativeWidth() >= MIN_WIDTH_FOR_LEADING;
   const content = (
     <>
-      {hasRoomForLeading && leading}
+      {isLeadingVisible && leading}
       <View className="flex-1 gap-0.5">
         <AppText variant={titleVariant} color={titleColor} numberOfLines={maxLineCount}>
           {title}

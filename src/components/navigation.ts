@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { RuneId } from '@/domain/rune';
+
 /** Goes to the previous screen, or to Today when a link opened the current one. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -18,4 +20,12 @@ export function getReadingPath(readingId: string): string {
 
 export function openReading(readingId: string): void {
   router.navigate(getReadingPath(readingId));
+}
+
+export function openRune(runeId: RuneId): void {
+  router.navigate(`/runes/${runeId}`);
+}
+
+export function getComparisonPath(comparisonId: string): string {
+  return `/comparisons/${encodeURIComponent(comparisonId)}`;
 }

@@ -42,4 +42,8 @@ describe('searchRunes', () => {
   it('returns all 24 runes for a blank query', () => {
     expect(searchRuneIds('  ')).toHaveLength(24);
   });
+
+  it('does not match inside a word, as "ice" is inside "Voice"', () => {
+    expect(searchRunes('ice', 'en').map(({ id }) => id)).toEqual(['isa']);
+  });
 });

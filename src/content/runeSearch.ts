@@ -1,10 +1,14 @@
 import type { Language } from '@/domain/language';
-import { normalizeForSearch, parseSearchTerms } from '@/domain/text';
+import { normalizeForSearch } from '@/domain/text';
 
 import { listRunes } from './runeCatalog';
 import type { Rune } from './schemas';
 
-function buildRuneSearchText(rune: Rune, language: Language): string {
+function splitIntoWords(text: string): string[] {
+  return normalizeForSearch(text).split(/[\s*',-]+/);
+}
+
+function listSearchWords(rune: Rune, language: Language): string[] {
   const searchableTexts = [
     rune.names[language],
     rune.reconstructedName,
@@ -13,17 +17,20 @@ function buildRuneSearchText(rune: Rune, language: Language): string {
     ...Object.values(rune.attestedNames),
     ...rune.keywords.map((keyword) => keyword[language]),
   ];
-  return normalizeForSearch(searchableTexts.join(' '));
+  return splitIntoWords(searchableTexts.join(' '));
 }
 
 /**
- * Returns the runes whose glyph is in `query`, or whose names and keywords contain every term of
- * it. An empty `query` matches every rune.
+ * Returns the runes whose glyph is in `query`, or for which each word of `query` starts a word of a
+ * name or keyword. An empty `query` matches every rune.
  */
 export function searchRunes(query: string, language: Language): Rune[] {
-  const terms = parseSearchTerms(query);
+  const terms = splitIntoWords(query);
   return listRunes().filter((rune) => {
-    const searchText = buildRuneSearchText(rune, language);
-    return query.includes(rune.glyph) || terms.every((term) => searchText.includes(term));
+    const words = listSearchWords(rune, language);
+    return (
+      query.includes(rune.glyph) ||
+      terms.every((term) => words.some((word) => word.startsWith(term)))
+    );
   });
 }

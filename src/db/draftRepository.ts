@@ -16,7 +16,7 @@ export async function findDraft(executor: SqlExecutor): Promise<Reading | null> 
   return row === null ? null : parseReadingRow(row);
 }
 
-/** Inserts `draft`, or updates its mode, question and stones. It rejects if another draft exists. */
+/** Inserts `draft`, or updates its date, mode, question and stones. It rejects if another draft exists. */
 export async function saveDraft(
   executor: SqlExecutor,
   draft: Reading,
@@ -26,7 +26,8 @@ export async function saveDraft(
     `INSERT INTO readings (id, created_at, updated_at, local_date, spread_id, mode, question, status)
      VALUES (?, ?, ?, ?, ?, ?, ?, 'in_progress')
      ON CONFLICT (id) DO UPDATE
-     SET updated_at = excluded.updated_at, mode = excluded.mode, question = excluded.question`,
+     SET updated_at = excluded.updated_at, local_date = excluded.local_date,
+       mode = excluded.mode, question = excluded.question`,
     [
       draft.id,
       draft.createdAt,

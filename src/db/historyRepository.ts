@@ -18,7 +18,7 @@ type EventRow = Omit<ActivityEvent, 'localDate'> & {
   readingBId: string | null;
 };
 
-/** Counts the events of each day that has any. An imported draft can have events; they do not count. */
+/** Counts the events by day, omitting days without events. An imported draft can have events; they do not count. */
 export function listDailyEventCounts(
   executor: SqlExecutor,
   { startDate, endDate }: DateRange,

@@ -29,9 +29,9 @@ export async function loadInsights(
 ): Promise<Insights> {
   const dateRange = getPeriodRange(period, today);
   const unit = period === 'thirtyDays' ? 'day' : 'month';
-  const runes = await countByRune(executor, dateRange);
-  const spreads = await countBySpread(executor, dateRange);
-  const buckets = await countByDate(executor, dateRange, unit);
+  const runes = await countReadingsByRune(executor, dateRange);
+  const spreads = await countReadingsBySpread(executor, dateRange);
+  const buckets = await countReadingsByDate(executor, dateRange, unit);
   const topTags = await listTopTags(executor, dateRange);
   const readingCount = sumReadingCounts(spreads);
   const readingGroups = spreads.map((usage) => ({
@@ -68,7 +68,7 @@ function buildReadingCondition(
   };
 }
 
-async function countByRune(
+async function countReadingsByRune(
   executor: SqlExecutor,
   dateRange: DateRange | null,
 ): Promise<RuneUsage[]> {
@@ -83,7 +83,10 @@ async function countByRune(
   );
 }
 
-function countBySpread(executor: SqlExecutor, dateRange: DateRange | null): Promise<SpreadUsage[]> {
+function countReadingsBySpread(
+  executor: SqlExecutor,
+  dateRange: DateRange | null,
+): Promise<SpreadUsage[]> {
   const condition = buildReadingCondition('id', dateRange);
   return executor.getAllAsync<SpreadUsage>(
     `SELECT spread_id AS spreadId, count(*) AS readingCount FROM readings
@@ -92,7 +95,7 @@ function countBySpread(executor: SqlExecutor, dateRange: DateRange | null): Prom
   );
 }
 
-function countByDate(
+function countReadingsByDate(
   executor: SqlExecutor,
   dateRange: DateRange | null,
   unit: TimeSeries['unit'],

@@ -1,4 +1,4 @@
-import { UNEXPORTED_READING_THRESHOLD } from '@/domain/exportReminder';
+import { UNEXPORTED_READING_THRESHOLD } from '@/domain/backupReminder';
 import type { Timestamp } from '@/domain/localDate';
 
 import { selectCount, type SqlExecutor } from './sqlExecutor';

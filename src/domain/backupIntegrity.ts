@@ -14,19 +14,19 @@ function getId(record: { id: string }): string {
 
 function findDuplicateId(data: JournalData): BackupError | null {
   return (
-    checkUniqueKeys('readings', data.readings, getId) ??
-    checkUniqueKeys('followUps', data.followUps, getId) ??
-    checkUniqueKeys('reviewItems', data.reviewItems, (item) => `${item.runeId}/${item.facet}`) ??
-    checkUniqueKeys('practiceProgress', data.practiceProgress, ({ practiceId }) => practiceId) ??
-    checkUniqueKeys('comparisons', data.comparisons, getId) ??
-    checkUniqueKeys('activity', data.activity, getId) ??
-    checkUniqueKeys('dailyRunes', data.dailyRunes ?? [], ({ localDate }) => localDate) ??
-    checkUniqueKeys('runeNotes', data.runeNotes ?? [], ({ runeId }) => runeId) ??
-    checkUniqueKeys('reviewSessions', data.reviewSessions ?? [], getId)
+    findDuplicateKey('readings', data.readings, getId) ??
+    findDuplicateKey('followUps', data.followUps, getId) ??
+    findDuplicateKey('reviewItems', data.reviewItems, (item) => `${item.runeId}/${item.facet}`) ??
+    findDuplicateKey('practiceProgress', data.practiceProgress, ({ practiceId }) => practiceId) ??
+    findDuplicateKey('comparisons', data.comparisons, getId) ??
+    findDuplicateKey('activity', data.activity, getId) ??
+    findDuplicateKey('dailyRunes', data.dailyRunes ?? [], ({ localDate }) => localDate) ??
+    findDuplicateKey('runeNotes', data.runeNotes ?? [], ({ runeId }) => runeId) ??
+    findDuplicateKey('reviewSessions', data.reviewSessions ?? [], getId)
   );
 }
 
-function checkUniqueKeys<Item>(
+function findDuplicateKey<Item>(
   collection: CollectionName,
   records: readonly Item[],
   getKey: (record: Item) => string,
@@ -59,15 +59,15 @@ function findMissingReference(data: JournalData): BackupError | null {
     compare: new Set(comparisons.map(getId)),
   };
   return (
-    checkReferences('followUps', followUps, 'readingId', () => readingIds) ??
-    checkReferences('comparisons', comparisons, 'readingAId', () => savedReadingIds) ??
-    checkReferences('comparisons', comparisons, 'readingBId', () => savedReadingIds) ??
-    checkReferences('activity', activity, 'refId', ({ type }) => targetIdsByActivityType[type])
+    findInvalidReference('followUps', followUps, 'readingId', () => readingIds) ??
+    findInvalidReference('comparisons', comparisons, 'readingAId', () => savedReadingIds) ??
+    findInvalidReference('comparisons', comparisons, 'readingBId', () => savedReadingIds) ??
+    findInvalidReference('activity', activity, 'refId', ({ type }) => targetIdsByActivityType[type])
   );
 }
 
 /** `getTargetIds` returns the ids that `field` of a record may hold, or null for any id. */
-function checkReferences<Field extends string, Item extends Record<Field, string>>(
+function findInvalidReference<Field extends string, Item extends Record<Field, string>>(
   collection: CollectionName,
   records: readonly Item[],
   field: Field,

@@ -3,14 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 
 import {
   addToLocalDate,
+  DAYS_PER_WEEK,
   getYearMonth,
   toUtcNoon,
   type CalendarDuration,
   type DateRange,
   type LocalDate,
 } from './localDate';
-
-const DAYS_PER_WEEK = 7;
 
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 

@@ -1,6 +1,5 @@
-import { countDaysBetween, type LocalDate } from './localDate';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from './localDate';
 
-const DAYS_PER_WEEK = 7;
 const MEAN_DAYS_PER_MONTH = 30.44;
 const DAYS_PER_YEAR = 365;
 
@@ -9,7 +8,7 @@ export type ElapsedTime = {
   count: number;
 };
 
-/** Returns the time from `localDate` to `today` in the unit that suits its length. */
+/** Returns the time from `localDate` to `today` in days, weeks (under 8), months or years. */
 export function getElapsedTime(localDate: LocalDate, today: LocalDate): ElapsedTime {
   const dayCount = countDaysBetween(localDate, today);
   if (dayCount <= 0) return { unit: 'today', count: 0 };

@@ -21,6 +21,7 @@ export type CalendarDuration = {
   days?: number;
 };
 
+export const DAYS_PER_WEEK = 7;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 

@@ -62,10 +62,6 @@ export const EMPTY_JOURNAL_FILTER: JournalFilter = {
   dateRange: null,
 };
 
-export function isFilterActive({ searchQuery, ...criteria }: JournalFilter): boolean {
-  return searchQuery.trim() !== '' || Object.values(criteria).some((value) => value !== null);
-}
-
 /** Returns true when the revisit is not done and `revisitOn` is `today` or earlier. */
 export function isRevisitDue(reading: Reading, today: LocalDate): boolean {
   return reading.revisitOn !== null && !reading.revisitDone && reading.revisitOn <= today;

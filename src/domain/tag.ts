@@ -40,7 +40,7 @@ export function validateNewTag(input: string, existingTags: readonly string[]): 
   return validateTagLabel(input);
 }
 
-/** Returns the labels in `journalTags` that contain `input` and can join `existingTags`. */
+/** Returns the labels in `journalTags` that contain `input` and pass `validateNewTag`. */
 export function suggestTags(
   input: string,
   journalTags: readonly TagUsage[],

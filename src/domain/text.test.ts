@@ -3,6 +3,7 @@ import {
   getExcerpt,
   normalizeForSearch,
   parseSearchTerms,
+  preventBreakBeforePunctuation,
   stripNullCharacters,
   toOptionalText,
 } from './text';
@@ -63,5 +64,11 @@ describe('getExcerpt', () => {
 
   it('replaces each run of line breaks with one space', () => {
     expect(getExcerpt('First.\n\nSecond.\nThird.')).toBe('First. Second. Third.');
+  });
+});
+
+describe('preventBreakBeforePunctuation', () => {
+  it('replaces only the space before the punctuation', () => {
+    expect(preventBreakBeforePunctuation('Et après ? On verra.')).toBe('Et après\u00a0? On verra.');
   });
 });

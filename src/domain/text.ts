@@ -12,7 +12,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
 };
 
-/** More than two lines hold at any content width. */
+/** Exceeds the capacity of two lines at any content width, so the cut is never visible. */
 const EXCERPT_LENGTH = 320;
 
 /** Returns the length that every input limit applies to. */
@@ -50,4 +50,9 @@ export function parseSearchTerms(query: string): string[] {
 /** Returns the start of `text` as one paragraph. Laying out all of a long text would slow a list. */
 export function getExcerpt(text: string): string {
   return text.slice(0, EXCERPT_LENGTH).replace(/\n+/g, ' ');
+}
+
+/** For display: a French keyboard types a breakable space before "?", which can then start a line. */
+export function preventBreakBeforePunctuation(text: string): string {
+  return text.replace(/ (?=[?!:;»])/g, '\u00a0');
 }

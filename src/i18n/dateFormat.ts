@@ -11,7 +11,6 @@ const OPTIONS_BY_STYLE = {
   shortDayMonth: { day: 'numeric', month: 'short' },
   /** Sat 9 Jan */
   shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
-  month: { month: 'long' },
   shortMonth: { month: 'short' },
   narrowMonth: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },

@@ -44,7 +44,6 @@ function createQueryClient(): QueryClient {
       // A result is current until a write invalidates it. With `gcTime: 0`, a screen never opens
       // on a cached result. The default `networkMode` pauses while the device is offline.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      mutations: { networkMode: 'always' },
     },
   });
 }

@@ -8,7 +8,7 @@ import type { AppRuntime } from './appRuntime';
 export type WriteTask<Result> = (executor: SqlExecutor, context: WriteContext) => Promise<Result>;
 
 /** Runs `task` in a transaction and marks every query stale, without refetching any. */
-export async function commitAutosave<Result>(
+export async function commitWithoutRefetch<Result>(
   runtime: AppRuntime,
   task: WriteTask<Result>,
 ): Promise<Result> {
@@ -28,7 +28,7 @@ export async function commitWrite<Result>(
   runtime: AppRuntime,
   task: WriteTask<Result>,
 ): Promise<Result> {
-  const result = await commitAutosave(runtime, task);
+  const result = await commitWithoutRefetch(runtime, task);
   refetchStaleQueries(runtime);
   return result;
 }

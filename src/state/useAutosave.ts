@@ -50,7 +50,7 @@ export function useAutosave({
   const [typedText, setTypedText] = useState(pendingSave?.text ?? null);
   const [editPhase, setEditPhase] = useState<'initial' | 'editing' | 'finished'>('initial');
 
-  // Once `savedText` has caught up, the field follows it again and shows edits made elsewhere.
+  // Once `savedText` equals `typedText`, the field follows it again and shows edits made elsewhere.
   if (editPhase !== 'editing' && typedText !== null && toOptionalText(typedText) === savedText) {
     setTypedText(null);
   }

@@ -127,6 +127,17 @@ describe('a reflection whose save fails', () => {
     expect(await getStoredReflection()).toBe('Ask first');
   });
 
+  it('shares one leave dialog with a half-typed tag', async () => {
+    await pressButton('Add a tag');
+    await enterText('New tag', 'wo');
+
+    await pressButton('Back');
+
+    expect(
+      screen.getAllByText('Leave without saving?', { includeHiddenElements: true }),
+    ).toHaveLength(1);
+  });
+
   it('can still be retried after leaving', async () => {
     await pressButton('Back');
     await pressButton('Leave');

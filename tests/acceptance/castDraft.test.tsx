@@ -96,6 +96,13 @@ describe('the question', () => {
       expect(screen.getByLabelText('Your question')).toHaveDisplayValue('a'.repeat(512));
     });
 
+    it('does not block discarding the cast', async () => {
+      await pressButton('Discard this cast');
+      await pressButton('Discard');
+
+      expect(screen).toHavePathname('/');
+    });
+
     it('lets the user leave after confirming', async () => {
       await pressButton('Close');
       await pressButton('Leave');

@@ -150,6 +150,12 @@ describe('a stone whose write fails', () => {
     expect(screen.getByLabelText('Position 1, Situation, no stone yet')).toBeOnTheScreen();
   });
 
+  it('cannot be retried from the choice of mode', async () => {
+    await pressButton('Cast another way');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('is stored by Retry, not redrawn', async () => {
     await pressButton('Retry');
 

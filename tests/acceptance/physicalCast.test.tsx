@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { findDraft } from '@/db/draftRepository';
 import { getDigitalDrawCount } from '@/db/drawCounterRepository';
 import { selectCastMode } from '@tests/support/castFlow';
-import { enterText, launchOnNewDevice, pressButton, pressControl } from '@tests/support/testApp';
+import {
+  enterText,
+  launchApp,
+  launchOnNewDevice,
+  pressButton,
+  pressControl,
+} from '@tests/support/testApp';
 
 let device;
 
@@ -89,6 +95,14 @@ describe('a complete physical cast', () => {
     await pressButton('Save to journal');
 
     expect(await getDigitalDrawCount(device.executor, '2027-01-09')).toBe(0);
+  });
+
+  it('keeps its picked date after a restart', async () => {
+    await enterText('Cast on', '2022-03-04');
+
+    await launchApp(device, '/casting');
+
+    expect(screen.getByLabelText('Cast on')).toHaveDisplayValue('2022-03-04');
   });
 
   it('can be saved under an earlier date', async () => {

@@ -73,7 +73,7 @@ describe('an overdue revisit opened from Today', () => {
   });
 
   it('invites a follow-up', async () => {
-    await pressButton('Write a follow-up');
+    await pressButton('Follow up');
 
     expect(screen.getByLabelText(/^Follow-up of/)).toHaveProp('autoFocus', true);
   });

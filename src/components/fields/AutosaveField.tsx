@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SqlExecutor } from '@/db/sqlExecutor';
 import type { WriteContext } from '@/domain/writeContext';
-import { commitAutosave } from '@/state/databaseWrites';
+import { commitWithoutRefetch } from '@/state/databaseWrites';
 import { useRuntime } from '@/state/runtimeContext';
 import { useAutosave, type AutosaveOptions } from '@/state/useAutosave';
 
@@ -32,7 +32,7 @@ function KeyedAutosaveField({
     savedText,
     maxLength,
     saveText: (text) =>
-      commitAutosave(runtime, (executor, context) => writeText(executor, text, context)),
+      commitWithoutRefetch(runtime, (executor, context) => writeText(executor, text, context)),
   });
   return <AutosaveInput autosave={autosave} {...appearance} />;
 }

@@ -17,7 +17,7 @@ type Props = AutosaveInputAppearance & {
   autosave: Autosave;
 };
 
-/** The view of `useAutosave`, for a screen that reads its state. Other screens use `AutosaveField`. */
+/** The view of `useAutosave`. Use `AutosaveField` unless the parent needs the autosave state. */
 export function AutosaveInput({ autosave, ...inputProps }: Props): ReactNode {
   const { t } = useTranslation();
   const isTooLong = autosave.excessLength > 0;

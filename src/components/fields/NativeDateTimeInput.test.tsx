@@ -47,6 +47,23 @@ describe.each(['ios', 'android'])('NativeDateTimeInput on %s', (platform) => {
   });
 
   it.each([
+    [{ maximumDate: '2027-01-09' }, '2027-01-10T12:00:00Z'],
+    [{ minimumDate: '2027-01-09' }, '2027-01-08T12:00:00Z'],
+  ])('clamps a picked date to %j', async (limit, pickedInstant) => {
+    const onChange = jest.fn();
+    const picker = await openPicker(platform, {
+      mode: 'date',
+      value: '2027-01-09',
+      onChange,
+      ...limit,
+    });
+
+    picker.onValueChange({}, new Date(pickedInstant));
+
+    expect(onChange).toHaveBeenCalledWith('2027-01-09');
+  });
+
+  it.each([
     ['date', '2027-01-09', '2027-11-07'],
     ['time', '08:00', '23:45'],
   ])('reports the picked %s', async (mode, value, expected) => {

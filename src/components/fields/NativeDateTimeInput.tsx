@@ -41,6 +41,14 @@ export function NativeDateTimeInput({
   const formatDate = useDateFormatter();
   const is24Hour = useCalendars()[0].uses24hourClock ?? true;
 
+  // Android's calendar applies the limits in the device's time zone, and can offer one more day.
+  function toClampedDate(instant: Date): LocalDate {
+    const localDate = toLocalDate(instant, PICKER_TIME_ZONE);
+    if (minimumDate !== undefined && localDate < minimumDate) return minimumDate;
+    if (maximumDate !== undefined && localDate > maximumDate) return maximumDate;
+    return localDate;
+  }
+
   const pickerProps = {
     mode,
     timeZoneName: PICKER_TIME_ZONE,
@@ -48,7 +56,7 @@ export function NativeDateTimeInput({
     minimumDate: minimumDate === undefined ? undefined : toUtcInstant(minimumDate, '00:00'),
     maximumDate: maximumDate === undefined ? undefined : toUtcInstant(maximumDate, '23:59'),
     onValueChange: (_event: unknown, instant: Date): void =>
-      onChange(mode === 'date' ? toLocalDate(instant, PICKER_TIME_ZONE) : toUtcTime(instant)),
+      onChange(mode === 'date' ? toClampedDate(instant) : toUtcTime(instant)),
   };
 
   if (Platform.OS === 'ios') {

@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from './Dialog';
 
+/** Every guard of a screen receives the same action object. Only the first one shows a dialog. */
+const handledActions = new WeakSet<NavigationAction>();
+
 type Props = {
   /** Says what leaving would discard. */
   message: string;
@@ -16,7 +19,11 @@ export function LeaveGuard({ message }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (handledActions.has(action)) return;
+    handledActions.add(action);
+    setBlockedAction(action);
+  });
 
   if (blockedAction === null) return null;
   return (

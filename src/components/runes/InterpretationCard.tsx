@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { OriginLabel } from '../OriginLabel';
 import { Touchable } from '../Touchable';
 import { RuneStone } from './RuneStone';
 import { useStoneLabels } from './useStoneLabels';
+import { openRune } from '../navigation';
 
 type Props = {
   spread: Spread;
@@ -39,7 +39,7 @@ export function InterpretationCard({ spread, stone, children }: Props): ReactNod
         role="link"
         label={describePosition(position, stone)}
         accessibilityHint={t('runes.openHint')}
-        onPress={() => router.navigate(`/runes/${stone.runeId}`)}
+        onPress={() => openRune(stone.runeId)}
         className="min-h-11 flex-row items-center gap-3"
       >
         <RuneStone runeId={stone.runeId} reversed={stone.reversed} width={38} />

@@ -13,13 +13,15 @@ import { getStoneHeight } from '@/theme/stoneArtwork';
 import { CARD_CLASSES } from '../Card';
 import { useContentWidth } from '../useContentWidth';
 import { SpreadSlot, type SlotInteraction } from './SpreadSlot';
+import { StoneGlow } from './StoneGlow';
 
 const MAX_STONE_WIDTHS = {
   small: { label: 58, number: 40 },
   medium: { label: 66, number: 54 },
-  large: { label: 104, number: 72 },
+  large: { label: 148, number: 72 },
 };
 
+const MAX_SPREAD_WIDTH = 480;
 const HORIZONTAL_PADDING = 8;
 const CELL_TO_STONE_WIDTH_RATIO = 1.4;
 const CELL_VERTICAL_SPACING = 12;
@@ -43,7 +45,7 @@ export function SpreadLayout({
   className = '',
   children,
 }: Props): ReactNode {
-  const availableWidth = useContentWidth() - 2 * HORIZONTAL_PADDING;
+  const availableWidth = Math.min(MAX_SPREAD_WIDTH, useContentWidth() - 2 * HORIZONTAL_PADDING);
   const { columnCount, rowCount } = getSpreadSize(spread);
   const caption = spread.positionCount <= MAX_LABELED_POSITION_COUNT ? 'label' : 'number';
   const stoneWidth = Math.min(
@@ -70,9 +72,10 @@ export function SpreadLayout({
       className={`items-center justify-center overflow-hidden py-3.5 ${CARD_CLASSES.hero} ${className}`}
       style={{ paddingHorizontal: HORIZONTAL_PADDING }}
     >
+      {size === 'large' && <StoneGlow radius={availableWidth} intensity={0.22} />}
       {caption === 'label' ? (
         // Labels have no fixed height, so these positions are columns in the flex layout.
-        <View className="w-full max-w-[480px] flex-row">
+        <View className="flex-row" style={{ width: availableWidth }}>
           {spread.positions.map((position) => (
             <View
               key={position.index}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { hasReachedUnexportedThreshold } from '@/db/unexportedReadings';
-import { isExportReminderSuppressed } from '@/domain/exportReminder';
+import { isBackupReminderSuppressed } from '@/domain/backupReminder';
 import { commitAppState } from '@/state/databaseWrites';
 import { useRuntime } from '@/state/runtimeContext';
 import { useClockState, useInstallationState } from '@/state/storeHooks';
@@ -30,7 +30,7 @@ export function BackupReminder(): ReactNode {
     commitAppState(runtime, 'installation', { backupReminderDismissedAt: now.toISOString() }),
   );
 
-  if (!hasReachedThreshold || isExportReminderSuppressed(installation, now)) return null;
+  if (!hasReachedThreshold || isBackupReminderSuppressed(installation, now)) return null;
   return (
     <Notice
       icon="archive-outline"

@@ -2,7 +2,7 @@ import { eraseJournalData, truncateWriteAheadLog } from '@/db/backupErase';
 import { importBackup } from '@/db/backupImport';
 import type { Backup } from '@/domain/backup';
 import { reloadStoredState, type AppRuntime } from '@/state/appRuntime';
-import { commitAutosave, type WriteTask } from '@/state/databaseWrites';
+import { commitWithoutRefetch, type WriteTask } from '@/state/databaseWrites';
 
 /**
  * Runs `task` in a transaction. It first cancels the pending saves, which could otherwise write
@@ -13,7 +13,7 @@ async function commitReplacement(runtime: AppRuntime, task: WriteTask<void>): Pr
   const pendingSaves = autosaveQueue.store.getState();
   autosaveQueue.cancelAllSaves();
   try {
-    await commitAutosave(runtime, task);
+    await commitWithoutRefetch(runtime, task);
   } catch (error) {
     for (const [fieldKey, { text, save }] of pendingSaves) {
       autosaveQueue.scheduleSave(fieldKey, text, save);

@@ -32,7 +32,7 @@ export function useBackupExport(): BackupExport {
   const [unconfirmedExportedAt, setUnconfirmedExportedAt] = useState<Timestamp | null>(null);
 
   async function createExport(): Promise<{ file: JsonFile; exportedAt: Timestamp }> {
-    // A failed save does not block the export, which may be the only way to rescue the journal.
+    // A failed save does not block the export, because an unwritable database can still be read.
     setHasOmittedText(!(await runtime.autosaveQueue.flushAllSaves()));
     refetchStaleQueries(runtime);
 

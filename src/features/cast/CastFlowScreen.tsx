@@ -6,9 +6,11 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { EmptyState } from '@/components/states/EmptyState';
 import type { Reading } from '@/domain/reading';
+import { useRuntime } from '@/state/runtimeContext';
+import { dismissSnackbar } from '@/state/snackbar';
 import { useDraft } from '@/state/storeHooks';
 
-import { getInitialStep } from './castSteps';
+import { getInitialStep, type CastStep } from './castSteps';
 import { DigitalDrawStep } from './DigitalDrawStep';
 import { ModeStep } from './ModeStep';
 import { PhysicalEntryStep } from './PhysicalEntryStep';
@@ -36,8 +38,16 @@ export function CastFlowScreen(): ReactNode {
 }
 
 function CastSteps({ draft }: { draft: Reading }): ReactNode {
+  const runtime = useRuntime();
   const [step, setStep] = useState(() => getInitialStep(draft));
-  const stepProps = { draft, goToStep: setStep };
+
+  function goToStep(nextStep: CastStep): void {
+    // The Retry button of a failed write is valid only in the step that made the write.
+    dismissSnackbar(runtime);
+    setStep(nextStep);
+  }
+
+  const stepProps = { draft, goToStep };
 
   switch (step) {
     case 'question':

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { goBack } from '@/components/navigation';
 import { Dialog } from '@/components/overlays/Dialog';
+import { useGuardedExit } from '@/components/overlays/useGuardedExit';
 import { FlowHeader } from '@/components/screen/FlowHeader';
 import { StepProgress } from '@/components/StepProgress';
 import { getSpread } from '@/content/spreadCatalog';
@@ -24,11 +24,12 @@ export function CastHeader({ draft, step }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const runtime = useRuntime();
+  const { exitScreen } = useGuardedExit();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const discardCast = useRetryableAction(async () => {
     await discardDraft(runtime);
-    goBack();
+    exitScreen();
   });
 
   return (

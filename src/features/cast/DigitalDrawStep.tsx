@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -26,13 +27,13 @@ export function DigitalDrawStep({ draft, goToStep }: CastStepProps): ReactNode {
   const runtime = useRuntime();
   const spread = getSpread(draft.spreadId);
   const revealingStone = useStoneReveal(spread, draft.stones);
-  const [isLimitVisible, setIsLimitVisible] = useState(false);
+  const [isLimitDialogOpen, setIsLimitDialogOpen] = useState(false);
 
   const drawStone = useRetryableAction(async () => {
     // The second tap of a double tap arrives during the animation of the first.
     if (revealingStone !== undefined) return;
     const result = await drawNextStone(runtime);
-    setIsLimitVisible(result === 'limitReached');
+    setIsLimitDialogOpen(result === 'limitReached');
   });
 
   const activeIndex = revealingStone?.positionIndex ?? findEmptyPositionIndex(spread, draft.stones);
@@ -78,15 +79,13 @@ export function DigitalDrawStep({ draft, goToStep }: CastStepProps): ReactNode {
           {activePosition?.meaning[language] ?? t('cast.draw.complete')}
         </AppText>
       </SpreadLayout>
-      {draft.stones.length === 0 && (
-        <Button
-          variant="text"
-          label={t('cast.changeMode')}
-          onPress={() => goToStep('mode')}
-          className="-mb-4 -mt-2"
-        />
-      )}
-      {isLimitVisible && <DrawLimitDialog onClose={() => setIsLimitVisible(false)} />}
+      {/* The row keeps its height, so the spread does not move while the first stone turns. */}
+      <View className="-mb-4 -mt-2 min-h-11">
+        {draft.stones.length === 0 && (
+          <Button variant="text" label={t('cast.changeMode')} onPress={() => goToStep('mode')} />
+        )}
+      </View>
+      {isLimitDialogOpen && <DrawLimitDialog onClose={() => setIsLimitDialogOpen(false)} />}
     </Screen>
   );
 }

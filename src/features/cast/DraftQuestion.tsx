@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { isLongQuestion } from '@/domain/reading';
+import { preventBreakBeforePunctuation } from '@/domain/text';
 
 type Props = {
   question: string | null;
@@ -16,7 +17,7 @@ export function DraftQuestion({ question, maxLineCount }: Props): ReactNode {
       numberOfLines={maxLineCount}
       className="mb-1 px-4 text-center"
     >
-      {question}
+      {preventBreakBeforePunctuation(question)}
     </AppText>
   );
 }

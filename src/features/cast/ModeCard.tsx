@@ -32,16 +32,18 @@ type Props = {
 
 export function ModeCard({ mode, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const remainingDraws = useRemainingDrawsText();
+  const remainingDrawsText = useRemainingDrawsText();
   const { cardClass, colors, runeIds } = STYLES_BY_MODE[mode];
   const title = t(`cast.mode.${mode}.title`);
   const description = t(`cast.mode.${mode}.description`);
-  const allowance =
-    mode === 'digital' && remainingDraws !== null ? remainingDraws : t('cast.mode.unlimited');
+  const drawLimitText =
+    mode === 'digital' && remainingDrawsText !== null
+      ? remainingDrawsText
+      : t('cast.mode.unlimited');
 
   return (
     <Touchable
-      label={`${title}, ${allowance}. ${description}`}
+      label={`${title}, ${drawLimitText}. ${description}`}
       onPress={onPress}
       className={`grow items-center justify-center gap-0.5 p-4 ${cardClass}`}
     >
@@ -56,7 +58,7 @@ export function ModeCard({ mode, onPress }: Props): ReactNode {
         ))}
       </View>
       <AppText variant="overline" color={colors.overline} className="text-center">
-        {allowance}
+        {drawLimitText}
       </AppText>
       <AppText variant="headline" color={colors.title} className="text-center">
         {title}

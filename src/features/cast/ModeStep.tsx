@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
 import { CAST_MODES, type CastMode } from '@/domain/reading';
 import { useRuntime } from '@/state/runtimeContext';
+import { useToday } from '@/state/storeHooks';
 import { useRetryableAction } from '@/state/useRetryableAction';
 
 import { isDigitalDrawAllowed, updateDraft } from './castActions';
@@ -17,14 +18,15 @@ import { ModeCard } from './ModeCard';
 export function ModeStep({ draft, goToStep }: CastStepProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const [isLimitVisible, setIsLimitVisible] = useState(false);
+  const today = useToday();
+  const [isLimitDialogOpen, setIsLimitDialogOpen] = useState(false);
 
   const selectMode = useRetryableAction(async (mode: CastMode) => {
     if (mode === 'digital' && !(await isDigitalDrawAllowed(runtime))) {
-      setIsLimitVisible(true);
+      setIsLimitDialogOpen(true);
       return;
     }
-    await updateDraft(runtime, draft.id, { mode });
+    await updateDraft(runtime, draft.id, { mode, localDate: today });
     goToStep('stones');
   });
 
@@ -45,7 +47,7 @@ export function ModeStep({ draft, goToStep }: CastStepProps): ReactNode {
       {CAST_MODES.map((mode) => (
         <ModeCard key={mode} mode={mode} onPress={() => selectMode.run(mode)} />
       ))}
-      {isLimitVisible && <DrawLimitDialog onClose={() => setIsLimitVisible(false)} />}
+      {isLimitDialogOpen && <DrawLimitDialog onClose={() => setIsLimitDialogOpen(false)} />}
     </Screen>
   );
 }

@@ -25,7 +25,9 @@ export function PhysicalEntryStep({ draft, goToStep }: CastStepProps): ReactNode
   );
 
   return (
+    // The key scrolls back to the spread and the prompt for each position.
     <Screen
+      key={positionIndex}
       header={<CastHeader draft={draft} step="stones" />}
       footer={
         emptyPositionIndex === null ? (

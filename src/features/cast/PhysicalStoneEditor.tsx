@@ -6,6 +6,7 @@ import { Dialog } from '@/components/overlays/Dialog';
 import { RunePicker } from '@/components/runes/RunePicker';
 import { SpreadLayout } from '@/components/runes/SpreadLayout';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useHaptics } from '@/components/useHaptics';
 import { getRune } from '@/content/runeCatalog';
 import { assignRune, setStone, swapStones } from '@/domain/cast';
@@ -45,6 +46,10 @@ export function PhysicalStoneEditor({
   const [swapCandidate, setSwapCandidate] = useState<Stone | null>(null);
   const stone = findStone(stones, positionIndex);
   const canReverse = stone !== undefined && isReversible(stone.runeId);
+  const prompt = t('cast.physical.prompt', {
+    label: getPosition(spread, positionIndex).label[language],
+  });
+  useAnnouncement(prompt);
 
   function selectRune(runeId: RuneId): void {
     const assignment = assignRune(stones, positionIndex, runeId);
@@ -75,7 +80,7 @@ export function PhysicalStoneEditor({
         })}
       />
       <AppText role="heading" variant="section">
-        {t('cast.physical.prompt', { label: getPosition(spread, positionIndex).label[language] })}
+        {prompt}
       </AppText>
       <RunePicker
         selectedRuneId={stone?.runeId ?? null}

@@ -10,6 +10,7 @@ import { AutosaveInput } from '@/components/fields/AutosaveInput';
 import { Screen } from '@/components/screen/Screen';
 import { MAX_QUESTION_LENGTH } from '@/domain/reading';
 import { useRuntime } from '@/state/runtimeContext';
+import { useDraft } from '@/state/storeHooks';
 import { useAutosave } from '@/state/useAutosave';
 
 import { updateDraft } from './castActions';
@@ -27,6 +28,8 @@ export function QuestionStep({ draft, goToStep }: CastStepProps): ReactNode {
     maxLength: MAX_QUESTION_LENGTH,
     saveText: (question) => updateDraft(runtime, draft.id, { question }),
   });
+  // The field of a discarded draft unmounts, so that it cannot block leaving.
+  const isDiscarded = useDraft() === null;
   const isBlank = autosave.text.trim() === '';
 
   async function saveAndContinue(): Promise<void> {
@@ -48,14 +51,16 @@ export function QuestionStep({ draft, goToStep }: CastStepProps): ReactNode {
       <AppText role="heading" variant="headline">
         {t('cast.question.title')}
       </AppText>
-      <Card>
-        <AutosaveInput
-          autosave={autosave}
-          label={t('cast.question.label')}
-          placeholder={t('cast.question.placeholder')}
-          minLineCount={4}
-        />
-      </Card>
+      {!isDiscarded && (
+        <Card>
+          <AutosaveInput
+            autosave={autosave}
+            label={t('cast.question.label')}
+            placeholder={t('cast.question.placeholder')}
+            minLineCount={4}
+          />
+        </Card>
+      )}
       <AppText variant="caption" color="textMuted" className="px-1">
         {t('cast.question.hint')}
       </AppText>

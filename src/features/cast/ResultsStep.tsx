@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -12,10 +12,10 @@ import { getSpread } from '@/content/spreadCatalog';
 import type { LocalDate } from '@/domain/localDate';
 import { useRuntime } from '@/state/runtimeContext';
 import { showSnackbar } from '@/state/snackbar';
-import { useDraft, useToday } from '@/state/storeHooks';
+import { useDraft } from '@/state/storeHooks';
 import { useRetryableAction } from '@/state/useRetryableAction';
 
-import { saveDraftToJournal } from './castActions';
+import { saveDraftToJournal, updateDraft } from './castActions';
 import { CastHeader } from './CastHeader';
 import type { CastStepProps } from './castSteps';
 import { DraftQuestion } from './DraftQuestion';
@@ -25,12 +25,14 @@ export function ResultsStep({ draft, goToStep }: CastStepProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const playHaptic = useHaptics();
-  const today = useToday();
-  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const isAlreadySaved = useDraft() === null;
 
+  const changeDate = useRetryableAction((localDate: LocalDate) =>
+    updateDraft(runtime, draft.id, { localDate }),
+  );
+
   const saveReading = useRetryableAction(async () => {
-    await saveDraftToJournal(runtime, draft.id, pickedDate);
+    await saveDraftToJournal(runtime, draft);
     playHaptic('success');
     showSnackbar(runtime, { message: t('cast.results.saved') });
     router.replace(getReadingPath(draft.id));
@@ -52,8 +54,8 @@ export function ResultsStep({ draft, goToStep }: CastStepProps): ReactNode {
       {draft.mode === 'physical' && (
         <PhysicalCastRows
           stones={draft.stones}
-          localDate={pickedDate ?? today}
-          onChangeDate={setPickedDate}
+          localDate={draft.localDate}
+          onChangeDate={changeDate.run}
           onCorrectStones={() => goToStep('stones')}
         />
       )}

@@ -26,7 +26,7 @@ export function SpreadListScreen(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const draft = useDraft();
-  const remainingDraws = useRemainingDrawsText();
+  const remainingDrawsText = useRemainingDrawsText();
   const [spreadIdToConfirm, setSpreadIdToConfirm] = useState<SpreadId | null>(null);
 
   const startNewCast = useRetryableAction(async (spreadId: SpreadId) => {
@@ -54,9 +54,9 @@ export function SpreadListScreen(): ReactNode {
     <Screen>
       <ScreenTitle
         overline={
-          remainingDraws === null
+          remainingDrawsText === null
             ? t('cast.spreads.overline')
-            : t('cast.spreads.drawsOverline', { remainingDraws })
+            : t('cast.spreads.drawsOverline', { remainingDrawsText })
         }
         title={t('cast.spreads.title')}
         emphasis={t('cast.spreads.emphasis')}

@@ -3,7 +3,6 @@ import { deleteDraft, finalizeDraft, findDraft, saveDraft } from '@/db/draftRepo
 import { getDigitalDrawCount, incrementDigitalDrawCount } from '@/db/drawCounterRepository';
 import { canDrawDigitally, createDraft, findEmptyPositionIndex, setStone } from '@/domain/cast';
 import { drawRune } from '@/domain/draw';
-import type { LocalDate } from '@/domain/localDate';
 import type { Reading, Stone } from '@/domain/reading';
 import type { SpreadId } from '@/domain/spread';
 import type { AppRuntime } from '@/state/appRuntime';
@@ -28,7 +27,7 @@ export async function startCast(runtime: AppRuntime, spreadId: SpreadId): Promis
 export async function updateDraft(
   runtime: AppRuntime,
   draftId: string,
-  changes: Partial<Pick<Reading, 'question' | 'mode' | 'stones'>>,
+  changes: Partial<Pick<Reading, 'localDate' | 'question' | 'mode' | 'stones'>>,
 ): Promise<void> {
   const draft = await commitWrite(runtime, async (executor, context) => {
     const storedDraft = await findDraft(executor);
@@ -46,15 +45,12 @@ export async function discardDraft(runtime: AppRuntime): Promise<void> {
   runtime.castStore.setState({ draft: null, unsavedStone: null });
 }
 
-/** Saves the draft under `localDate`, or under the current date when it is null. */
-export async function saveDraftToJournal(
-  runtime: AppRuntime,
-  draftId: string,
-  localDate: LocalDate | null,
-): Promise<void> {
-  await commitWrite(runtime, (executor, context) =>
-    finalizeDraft(executor, draftId, { ...context, localDate: localDate ?? context.localDate }),
-  );
+/** A physical cast keeps its own date. A digital cast takes the current date. */
+export async function saveDraftToJournal(runtime: AppRuntime, draft: Reading): Promise<void> {
+  await commitWrite(runtime, (executor, context) => {
+    const localDate = draft.mode === 'physical' ? draft.localDate : context.localDate;
+    return finalizeDraft(executor, draft.id, { ...context, localDate });
+  });
   runtime.castStore.setState({ draft: null, unsavedStone: null });
 }
 

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CARD_CLASSES } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { getComparisonPath } from '@/components/navigation';
 import { Touchable } from '@/components/Touchable';
 import { getReadingTitle } from '@/content/readingTitle';
 import type { ComparisonEntry } from '@/db/comparisonRepository';
@@ -17,7 +18,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useClockState } from '@/state/storeHooks';
 import { useDateFormatter } from '@/state/useDateFormatter';
 
-import { getComparisonHref } from './comparisonHref';
 import { ReadingSummary } from './ReadingSummary';
 
 type Props = {
@@ -43,7 +43,7 @@ export function ComparisonCard({ entry, onDelete }: Props): ReactNode {
     <View>
       <Touchable
         label={`${pairLabel}, ${dateText}`}
-        onPress={() => router.navigate(getComparisonHref(entry.id))}
+        onPress={() => router.navigate(getComparisonPath(entry.id))}
         className={`gap-2.5 p-4 ${CARD_CLASSES.surface}`}
       >
         <AppText variant="overline" color="accent" className="mb-1 pr-8">

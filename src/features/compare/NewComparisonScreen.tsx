@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getComparisonPath } from '@/components/navigation';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
 import { RecordScreen } from '@/components/screen/RecordScreen';
 import { useHaptics } from '@/components/useHaptics';
@@ -13,7 +14,6 @@ import { useDatabaseQuery } from '@/state/useDatabaseQuery';
 
 import { CompareIntroScreen } from './CompareIntroScreen';
 import { ComparisonForm } from './ComparisonForm';
-import { getComparisonHref } from './comparisonHref';
 import { ReadingPicker } from './ReadingPicker';
 
 /** The optional `readingId` search parameter preselects a reading. An unknown id is ignored. */
@@ -71,7 +71,7 @@ export function NewComparisonScreen(): ReactNode {
         <CompareIntroScreen />
       )}
       {hasUnsavedNote && <LeaveGuard message={t('compare.leave')} />}
-      {savedComparisonId !== null && <Redirect href={getComparisonHref(savedComparisonId)} />}
+      {savedComparisonId !== null && <Redirect href={getComparisonPath(savedComparisonId)} />}
     </>
   );
 }

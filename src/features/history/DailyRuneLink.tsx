@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { CARD_CLASSES } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { openRune } from '@/components/navigation';
 import { RuneStone } from '@/components/runes/RuneStone';
 import { useStoneLabels } from '@/components/runes/useStoneLabels';
 import { Touchable } from '@/components/Touchable';
@@ -29,7 +29,7 @@ export function DailyRuneLink({ dailyRune }: Props): ReactNode {
       role="link"
       label={`${t('history.dailyRune')}, ${stoneName}`}
       accessibilityHint={t('runes.openHint')}
-      onPress={() => router.navigate(`/runes/${runeId}`)}
+      onPress={() => openRune(runeId)}
       className={`flex-row items-center gap-3.5 px-4 py-3.5 ${CARD_CLASSES.hero}`}
     >
       <RuneStone runeId={runeId} reversed={reversed} width={40} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { IconCircle } from '@/components/IconCircle';
 import { ListRow } from '@/components/ListRow';
-import { getReadingPath } from '@/components/navigation';
+import { getReadingPath, getComparisonPath } from '@/components/navigation';
 import { useStoneLabels } from '@/components/runes/useStoneLabels';
 import { getPractice } from '@/content/practiceCatalog';
 import { getReadingTitle } from '@/content/readingTitle';
@@ -85,7 +85,7 @@ function useRowContent(event: HistoryEvent): RowContent {
       return {
         title: t('history.events.compare'),
         subtitle: event.readings.map((reading) => getReadingTitle(reading, language)).join(' · '),
-        path: `/comparisons/${event.comparisonId}`,
+        path: getComparisonPath(event.comparisonId),
       };
   }
 }

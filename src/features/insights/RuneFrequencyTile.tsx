@@ -25,7 +25,7 @@ type Props = {
   maxReadingCount: number;
 };
 
-/** A stone whose area is proportional to its count. A rune that never came is a bare glyph. */
+/** A stone whose area is proportional to its count. A count of 0 renders only the glyph. */
 export function RuneFrequencyTile({ usage, maxReadingCount }: Props): ReactNode {
   const { t } = useTranslation();
   const formatNumber = useNumberFormatter();

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CARD_CLASSES } from '@/components/Card';
+import { openRune } from '@/components/navigation';
 import { RuneStone } from '@/components/runes/RuneStone';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
@@ -34,7 +34,7 @@ export function AettSection({ aett, runes }: Props): ReactNode {
           <View key={id} className={`p-1 ${columnClass}`}>
             <Touchable
               label={`${names[language]}, ${keyword[language]}`}
-              onPress={() => router.navigate(`/runes/${id}`)}
+              onPress={() => openRune(id)}
               className={`grow items-center pb-2 pt-3 ${CARD_CLASSES.surface}`}
             >
               <RuneStone runeId={id} width={42} />

@@ -37,7 +37,7 @@ export function buildJournalDocument(content: JournalContent, locale: DocumentLo
 
 function buildDocument(
   { fileName, title, body }: DocumentParts,
-  { t, language, pageSize }: DocumentLocale,
+  { language, pageSize }: DocumentLocale,
 ): PdfDocument {
   const { markup } = html`<!DOCTYPE html>
     <html lang="${language}">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { openRune } from '@/components/navigation';
 import { OriginLabel } from '@/components/OriginLabel';
 import { Touchable } from '@/components/Touchable';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -40,7 +40,7 @@ export function StepContent({ practiceId, stepIndex }: Props): ReactNode {
           role="link"
           label={runeName}
           accessibilityHint={t('runes.openHint')}
-          onPress={() => router.navigate(`/runes/${runeId}`)}
+          onPress={() => openRune(runeId)}
           className="-my-3 min-h-11 min-w-11 flex-row items-center self-start"
         >
           <AppText variant="caption" color="onHeroMuted">

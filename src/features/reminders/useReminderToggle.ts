@@ -9,8 +9,8 @@ import { useRetryableAction } from '@/state/useRetryableAction';
 type ReminderToggle = {
   /** True when the last attempt to turn the reminder on lacked permission. */
   isPermissionDenied: boolean;
-  turnOn: () => void;
-  turnOff: () => void;
+  enableReminder: () => void;
+  disableReminder: () => void;
   openSystemSettings: () => void;
 };
 
@@ -21,13 +21,13 @@ export function useReminderToggle(): ReminderToggle {
   const { reminderScheduler } = runtime.services;
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
-  const turnOnIfPermitted = useRetryableAction(async (checkPermission: () => Promise<boolean>) => {
+  const enableIfPermitted = useRetryableAction(async (checkPermission: () => Promise<boolean>) => {
     const isGranted = await checkPermission();
     setIsPermissionDenied(!isGranted);
     if (isGranted) await commitAppState(runtime, 'settings', { reminderOn: true });
   }, t('reminders.updateFailed'));
 
-  const turnOff = useRetryableAction(
+  const disableReminder = useRetryableAction(
     () => commitAppState(runtime, 'settings', { reminderOn: false }),
     t('reminders.updateFailed'),
   );
@@ -40,15 +40,15 @@ export function useReminderToggle(): ReminderToggle {
   // Completes the denied attempt when the user returns from granting permission.
   useAppStateListener((status) => {
     if (status === 'active' && isPermissionDenied) {
-      turnOnIfPermitted.run(() => reminderScheduler.hasPermission());
+      enableIfPermitted.run(() => reminderScheduler.hasPermission());
     }
   });
 
   return {
     isPermissionDenied,
-    turnOn: () =>
-      turnOnIfPermitted.run(() => reminderScheduler.requestPermission(t('reminders.title'))),
-    turnOff: turnOff.run,
+    enableReminder: () =>
+      enableIfPermitted.run(() => reminderScheduler.requestPermission(t('reminders.title'))),
+    disableReminder: disableReminder.run,
     openSystemSettings: openSystemSettings.run,
   };
 }

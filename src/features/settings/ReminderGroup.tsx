@@ -16,7 +16,8 @@ export function ReminderGroup(): ReactNode {
   const { t } = useTranslation();
   const { reminderOn, reminderTime } = useSettings();
   const updateSettings = useSettingsUpdate();
-  const { isPermissionDenied, turnOn, turnOff, openSystemSettings } = useReminderToggle();
+  const { isPermissionDenied, enableReminder, disableReminder, openSystemSettings } =
+    useReminderToggle();
 
   return (
     <>
@@ -26,7 +27,7 @@ export function ReminderGroup(): ReactNode {
           title={t('reminders.title')}
           subtitle={t('reminders.summary')}
           isOn={reminderOn}
-          onChange={(isOn) => (isOn ? turnOn() : turnOff())}
+          onChange={(isOn) => (isOn ? enableReminder() : disableReminder())}
         />
         {reminderOn && (
           <View className="flex-row items-center gap-3 px-4 py-1.5">

@@ -3,7 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { FailureScreen } from './FailureScreen';
 
 type Props = {
-  /** Rendered above the error, to offer a way out of the failed screen. */
+  /** Rendered above the error, for the Back button. */
   header?: ReactNode;
   children: ReactNode;
 };

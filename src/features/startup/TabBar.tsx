@@ -16,6 +16,8 @@ export const TABS = [
   { routeName: 'more', id: 'more', icon: 'dots-horizontal' },
 ] as const;
 
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const hasDraft = useDraft() !== null;
@@ -58,7 +60,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                className="px-0.5"
               >
                 {label}
               </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -19,9 +19,16 @@ const STATEMENTS = [
   { id: 'privacy', icon: 'lock-outline' },
 ] as const;
 
+/** The approximate height of everything but the ring, which takes the remaining height. */
+const TEXT_AND_BUTTON_HEIGHT = 600;
+const MIN_RING_DIAMETER = 120;
+const MAX_RING_DIAMETER = 300;
+
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const remainingHeight = useWindowDimensions().height - TEXT_AND_BUTTON_HEIGHT;
+  const ringDiameter = Math.min(MAX_RING_DIAMETER, Math.max(MIN_RING_DIAMETER, remainingHeight));
   const completeWelcome = useRetryableAction(() =>
     commitAppState(runtime, 'installation', { welcomeCompleted: true }),
   );
@@ -29,7 +36,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Screen footer={<Button label={t('startup.welcome.begin')} onPress={completeWelcome.run} />}>
       <Card variant="hero" className="mt-4 grow items-center justify-center py-6">
-        <RuneRing runeId="jera" reversed={false} diameter={220} />
+        <RuneRing runeId="jera" reversed={false} diameter={ringDiameter} />
         <AppText role="heading" variant="title" color="onHero" className="mt-4">
           {t('common.appName')}
         </AppText>

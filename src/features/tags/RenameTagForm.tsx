@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
 import { Notice } from '@/components/Notice';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
+import { useGuardedExit } from '@/components/overlays/useGuardedExit';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { renameTag } from '@/db/tagRepository';
@@ -31,7 +31,7 @@ export function RenameTagForm({ tag, journalTags }: Props): ReactNode {
   const runtime = useRuntime();
   const [input, setInput] = useState(tag.label);
   const [isConfirmingMerge, setIsConfirmingMerge] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isExiting, exitScreen } = useGuardedExit();
   const outcome = getTagRenameOutcome(tag.label, input, journalTags);
   const isMerge = outcome.kind === 'merge';
   const hasNewName = outcome.kind !== 'unchanged' && outcome.kind !== 'empty';
@@ -41,13 +41,8 @@ export function RenameTagForm({ tag, journalTags }: Props): ReactNode {
       renameTag(executor, { label: tag.label, newLabel: input }),
     );
     showSnackbar(runtime, { message: isMerge ? t('tags.merge.done') : t('tags.rename.done') });
-    setIsSaved(true);
+    exitScreen();
   });
-
-  // Leaving waits for the render that removes `LeaveGuard`.
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
 
   function submitName(): void {
     Keyboard.dismiss();
@@ -63,7 +58,7 @@ export function RenameTagForm({ tag, journalTags }: Props): ReactNode {
         <Button
           label={isMerge ? t('tags.merge.submit') : t('tags.rename.submit')}
           isDisabled={outcome.kind !== 'rename' && !isMerge}
-          isBusy={saveName.isPending || isSaved}
+          isBusy={saveName.isPending || isExiting}
           onPress={submitName}
         />
       }
@@ -94,7 +89,7 @@ export function RenameTagForm({ tag, journalTags }: Props): ReactNode {
           onClose={() => setIsConfirmingMerge(false)}
         />
       )}
-      {hasNewName && !isSaved && <LeaveGuard message={t('tags.rename.leave')} />}
+      {hasNewName && !isExiting && <LeaveGuard message={t('tags.rename.leave')} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -6,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { openRune } from '@/components/navigation';
 import { RuneRing } from '@/components/runes/RuneRing';
 import { useStoneLabels } from '@/components/runes/useStoneLabels';
 import { getDailyReflection, getRune } from '@/content/runeCatalog';
@@ -46,7 +46,7 @@ export function DailyRuneCard({ dailyRune }: Props): ReactNode {
       <Button
         variant="onHero"
         label={t('today.openRune')}
-        onPress={() => router.navigate(`/runes/${runeId}`)}
+        onPress={() => openRune(runeId)}
         className="mt-3.5"
       />
     </Card>

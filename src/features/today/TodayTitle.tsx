@@ -12,13 +12,13 @@ export function TodayTitle(): ReactNode {
   const { t } = useTranslation();
   const { now, timeZone, today } = useClockState();
   const formatDate = useDateFormatter();
-  const remainingDraws = useRemainingDrawsText();
+  const remainingDrawsText = useRemainingDrawsText();
   const dayPeriod = getDayPeriod(getLocalHour(now, timeZone));
 
   return (
     <ScreenTitle
       overline={formatDate(today, 'weekdayDayMonth')}
-      detail={remainingDraws === null ? undefined : t('today.draws', { remainingDraws })}
+      detail={remainingDrawsText === null ? undefined : t('today.draws', { remainingDrawsText })}
       title={t(`today.greetings.${dayPeriod}.title`)}
       emphasis={t(`today.greetings.${dayPeriod}.emphasis`)}
     />

@@ -5,7 +5,7 @@ export const cast = {
   showResults: 'Read the stones',
   spreads: {
     overline: 'A new cast',
-    drawsOverline: 'Digital draws · {{remainingDraws}}',
+    drawsOverline: 'Digital draws · {{remainingDrawsText}}',
     title: 'Choose a',
     emphasis: 'spread.',
     premium: 'With Premium',
@@ -54,7 +54,7 @@ export const cast = {
     },
     physical: {
       title: 'Physical stones',
-      description: 'Cast your own set, then enter what you drew.',
+      description: 'Cast your own set of runes, then enter the stones that you drew.',
     },
   },
   limit: {

@@ -41,7 +41,7 @@ export const reading = {
     due: {
       title: 'Time to look back',
       message: 'You planned to revisit this reading. What has happened since?',
-      write: 'Write a follow-up',
+      write: 'Follow up',
       markDone: 'Mark done',
       move: 'Move',
     },

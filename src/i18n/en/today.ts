@@ -1,6 +1,6 @@
 export const today = {
   dailyRune: 'Today’s rune',
-  draws: 'Draws: {{remainingDraws}}',
+  draws: 'Draws: {{remainingDrawsText}}',
   openRune: 'Open rune',
   greetings: {
     morning: { title: 'Good', emphasis: 'morning.' },

@@ -2,12 +2,12 @@ import type { cast as englishMessages } from '../en/cast';
 
 export const cast: typeof englishMessages = {
   start: 'Faire un tirage',
-  remainingDraws: 'encore {{remainingCount}} sur {{limit}}',
+  remainingDraws: 'il en reste {{remainingCount}} sur {{limit}}',
   changeMode: 'Tirer autrement',
   showResults: 'Lire le tirage',
   spreads: {
     overline: 'Nouveau tirage',
-    drawsOverline: 'Tirages numériques du jour · {{remainingDraws}}',
+    drawsOverline: 'Tirages du jour · {{remainingDrawsText}}',
     title: 'Choisir un',
     emphasis: 'tirage.',
     premium: 'Avec Premium',

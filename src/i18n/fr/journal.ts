@@ -38,7 +38,7 @@ export const journal: typeof englishMessages = {
     clear: 'Retirer ce filtre',
     noTags:
       'Vous n’avez pas encore d’étiquette. Ouvrez un tirage pour en ajouter une sous votre réflexion.',
-    recentDays: '{{dayCount}} derniers jours',
+    recentDays: '{{dayCount}} jours',
     startDate: 'Du',
     endDate: 'Au',
     reversedRange: 'La date de fin précède la date de début.',

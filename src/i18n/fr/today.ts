@@ -2,7 +2,7 @@ import type { today as englishMessages } from '../en/today';
 
 export const today: typeof englishMessages = {
   dailyRune: 'Rune du jour',
-  draws: 'Tirages : {{remainingDraws}}',
+  draws: 'Tirages : {{remainingDrawsText}}',
   openRune: 'Voir la rune',
   greetings: {
     morning: { title: 'Belle', emphasis: 'matinée.' },

@@ -19,7 +19,7 @@ function getChangeKind(sharedRune: SharedRune): 'none' | 'position' | 'orientati
   return sharedRune.hasOrientationChanged ? 'orientation' : 'none';
 }
 
-/** One rune as it lies in the earlier reading and in the later one. */
+/** The position and orientation of one rune in each of the two readings. */
 export function SharedRuneRow({ sharedRune }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -7,7 +7,7 @@ import { openReading } from '@/components/navigation';
 import { PagedList } from '@/components/screen/PagedList';
 import { EmptyState } from '@/components/states/EmptyState';
 import type { JournalEntry } from '@/db/journalRepository';
-import { getYearMonth } from '@/domain/localDate';
+import { isSameMonth } from '@/domain/calendar';
 import { EMPTY_JOURNAL_FILTER, type JournalFilter } from '@/domain/reading';
 import { capitalizeFirstLetter } from '@/i18n/dateFormat';
 import { useDateFormatter } from '@/state/useDateFormatter';
@@ -31,8 +31,7 @@ export function JournalList({ filter, onChangeFilter, title, bottomClearance }: 
 
   function renderEntry(entry: JournalEntry, previousEntry: JournalEntry | undefined): ReactNode {
     const startsMonth =
-      previousEntry === undefined ||
-      getYearMonth(previousEntry.localDate) !== getYearMonth(entry.localDate);
+      previousEntry === undefined || !isSameMonth(previousEntry.localDate, entry.localDate);
     return (
       <>
         {startsMonth && (

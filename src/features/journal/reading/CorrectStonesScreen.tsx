@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/navigation';
 import { LeaveGuard } from '@/components/overlays/LeaveGuard';
+import { useGuardedExit } from '@/components/overlays/useGuardedExit';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -33,21 +33,16 @@ function CorrectStonesForm({ reading }: { reading: Reading }): ReactNode {
   const runtime = useRuntime();
   const [editedStones, setEditedStones] = useState<Stone[] | null>(null);
   const [positionIndex, setPositionIndex] = useState(0);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isExiting, exitScreen } = useGuardedExit();
   const stones = editedStones ?? reading.stones;
-  const hasUnsavedChanges = editedStones !== null && !isSaved;
+  const hasUnsavedChanges = editedStones !== null && !isExiting;
 
   const saveStones = useRetryableAction(async () => {
     await commitWrite(runtime, (executor, context) =>
       replacePhysicalStones(executor, { readingId: reading.id, stones }, context),
     );
-    setIsSaved(true);
+    exitScreen();
   });
-
-  // Leaving waits for the render that removes `LeaveGuard`.
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
 
   return (
     <Screen

@@ -10,7 +10,7 @@ import { Dialog } from '@/components/overlays/Dialog';
 import { deleteFollowUp, saveFollowUp } from '@/db/followUpRepository';
 import type { FollowUp } from '@/domain/reading';
 import { toOptionalText } from '@/domain/text';
-import { commitAutosave, commitWrite } from '@/state/databaseWrites';
+import { commitWithoutRefetch, commitWrite } from '@/state/databaseWrites';
 import { useRuntime } from '@/state/runtimeContext';
 import { useAutosave } from '@/state/useAutosave';
 import { useDateFormatter } from '@/state/useDateFormatter';
@@ -34,7 +34,7 @@ export function FollowUpCard({ followUp, autoFocus, onDeleted }: Props): ReactNo
     fieldKey,
     savedText: toOptionalText(followUp.text),
     saveText: (text) =>
-      commitAutosave(runtime, (executor, context) =>
+      commitWithoutRefetch(runtime, (executor, context) =>
         text === null
           ? deleteFollowUp(executor, followUp, context)
           : saveFollowUp(executor, { ...followUp, text }, context),

@@ -47,7 +47,7 @@ export function NewTagForm({ reading, onClose }: Props): ReactNode {
       <View className="flex-row items-center rounded-full border border-accent pl-4">
         <AppTextInput
           label={t('reading.tags.input')}
-          placeholder={t('reading.tags.input')}
+          placeholder={t('reading.tags.chip')}
           value={input}
           onChangeText={setInput}
           onSubmitEditing={() => addTag.run(input)}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { getSpread } from '@/content/spreadCatalog';
 import { isLongQuestion, type Reading } from '@/domain/reading';
+import { preventBreakBeforePunctuation } from '@/domain/text';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useDateFormatter } from '@/state/useDateFormatter';
 
@@ -27,7 +28,7 @@ export function ReadingHeading({ reading }: Props): ReactNode {
         role="heading"
         variant={question !== null && isLongQuestion(question) ? 'cardTitle' : 'headline'}
       >
-        {question ?? spreadName}
+        {preventBreakBeforePunctuation(question ?? spreadName)}
       </AppText>
     </View>
   );

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { goBack } from '@/components/navigation';
+import { goBack, openRune } from '@/components/navigation';
 import { RuneStone } from '@/components/runes/RuneStone';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -74,7 +73,7 @@ function AnswerRow({ runeId, facet }: ReviewCard): ReactNode {
       title={names[language]}
       titleVariant="cardTitle"
       subtitle={t(`review.summary.facets.${facet}`, { theme: keywords[0][language] })}
-      onPress={() => router.navigate(`/runes/${runeId}`)}
+      onPress={() => openRune(runeId)}
     />
   );
 }

@@ -11,7 +11,7 @@ function isWithinSuppressionPeriod(timestamp: Timestamp | null, now: Date): bool
 }
 
 /** Returns true for `SUPPRESSION_PERIOD_MS` after an export, and after a dismissal. */
-export function isExportReminderSuppressed(installation: InstallationState, now: Date): boolean {
+export function isBackupReminderSuppressed(installation: InstallationState, now: Date): boolean {
   return (
     isWithinSuppressionPeriod(installation.lastExportedAt, now) ||
     isWithinSuppressionPeriod(installation.backupReminderDismissedAt, now)

@@ -1,9 +1,9 @@
-import { isExportReminderSuppressed } from './exportReminder';
+import { isBackupReminderSuppressed } from './backupReminder';
 import { DEFAULT_INSTALLATION_STATE } from './settings';
 
-describe('isExportReminderSuppressed', () => {
+describe('isBackupReminderSuppressed', () => {
   it('returns false without an export or a dismissal', () => {
-    expect(isExportReminderSuppressed(DEFAULT_INSTALLATION_STATE, new Date('2027-01-09'))).toBe(
+    expect(isBackupReminderSuppressed(DEFAULT_INSTALLATION_STATE, new Date('2027-01-09'))).toBe(
       false,
     );
   });
@@ -15,13 +15,13 @@ describe('isExportReminderSuppressed', () => {
     };
 
     it('returns true at exactly 30 days', () => {
-      expect(isExportReminderSuppressed(installation, new Date('2027-01-31T00:00:00.000Z'))).toBe(
+      expect(isBackupReminderSuppressed(installation, new Date('2027-01-31T00:00:00.000Z'))).toBe(
         true,
       );
     });
 
     it('returns false beyond 30 days', () => {
-      expect(isExportReminderSuppressed(installation, new Date('2027-01-31T00:00:00.001Z'))).toBe(
+      expect(isBackupReminderSuppressed(installation, new Date('2027-01-31T00:00:00.001Z'))).toBe(
         false,
       );
     });
