@@ -80,6 +80,7 @@ describe('an overdue revisit opened from Today', () => {
 
   it.each([
     ['marked done', ['Mark done']],
+    ['marked done below its follow-up', ['Follow up', 'Mark this revisit as done']],
     ['moved', ['Move', /^In a week/]],
     ['cleared', ['Move', 'Clear the revisit']],
   ])('leaves Today once it is %s', async (_outcome, buttonNames) => {

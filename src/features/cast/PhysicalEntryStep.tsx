@@ -35,7 +35,9 @@ export function PhysicalEntryStep({ draft, goToStep }: CastStepProps): ReactNode
         ) : (
           <Button
             label={t('cast.physical.next')}
-            isDisabled={findStone(draft.stones, positionIndex) === undefined}
+            isDisabled={
+              saveStones.isPending || findStone(draft.stones, positionIndex) === undefined
+            }
             onPress={() => setPositionIndex(emptyPositionIndex)}
           />
         )

@@ -45,6 +45,7 @@ export const reading = {
       markDone: 'Mark done',
       move: 'Move',
     },
+    finish: 'Mark this revisit as done',
     markedDone: 'Revisit marked as done.',
     sheetTitle: 'When will you revisit it?',
     presets: { week: 'In a week', month: 'In a month', threeMonths: 'In three months' },

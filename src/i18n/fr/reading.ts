@@ -52,6 +52,7 @@ export const reading: typeof englishMessages = {
       markDone: 'C’est fait',
       move: 'Reporter',
     },
+    finish: 'Marquer la relecture comme faite',
     markedDone: 'Relecture marquée comme faite.',
     sheetTitle: 'Quand le relire ?',
     presets: { week: 'Dans une semaine', month: 'Dans un mois', threeMonths: 'Dans trois mois' },

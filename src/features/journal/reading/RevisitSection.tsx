@@ -5,7 +5,8 @@ import { IconCircle } from '@/components/IconCircle';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import type { Reading } from '@/domain/reading';
+import { isRevisitDue, type Reading } from '@/domain/reading';
+import { useToday } from '@/state/storeHooks';
 import { useDateFormatter } from '@/state/useDateFormatter';
 
 import { RevisitSheet } from './RevisitSheet';
@@ -22,8 +23,9 @@ type Props = {
 
 export function RevisitSection({ reading }: Props): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const formatDate = useDateFormatter();
-  const { setDate } = useRevisitActions(reading.id);
+  const { setDate, markDone } = useRevisitActions(reading.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { revisitOn } = reading;
   const state = getRevisitState(reading);
@@ -43,6 +45,14 @@ export function RevisitSection({ reading }: Props): ReactNode {
           subtitle={t(`reading.revisit.${state}.subtitle`)}
           onPress={() => setIsSheetOpen(true)}
         />
+        {isRevisitDue(reading, today) && (
+          <ListRow
+            leading={<IconCircle icon="check" />}
+            title={t('reading.revisit.finish')}
+            trailing={null}
+            onPress={markDone}
+          />
+        )}
       </ListGroup>
       {isSheetOpen && (
         <RevisitSheet
