@@ -181,3 +181,11 @@ describe('getDailyReflection', () => {
     expect(reflection).toBe(getRune('isa').dailyReflection.upright);
   });
 });
+
+describe('historyText', () => {
+  it('has none of the letters of attested names that Lora lacks', () => {
+    const texts = runes.flatMap((rune) => Object.values(rune.historyText));
+
+    expect(texts.filter((text) => /[ǫȳƿ]/.test(text))).toEqual([]);
+  });
+});
