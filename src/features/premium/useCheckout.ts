@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation';
 import { useHaptics } from '@/components/useHaptics';
-import type { PlanId } from '@/domain/entitlement';
+import type { BillingStatus, PlanId } from '@/domain/entitlement';
 import { BillingError } from '@/services/billingService';
 import { useRuntime } from '@/state/runtimeContext';
 import { showSnackbar } from '@/state/snackbar';
@@ -15,6 +15,12 @@ import { cacheBillingStatus } from './entitlementCache';
 /** Why the last purchase or restore did not grant Premium. */
 export type CheckoutFailure =
   'unavailable' | 'purchaseFailed' | 'purchasePending' | 'restoreFailed' | 'nothingToRestore';
+
+type RequestOutcomes = {
+  successMessage: string;
+  noPremiumFailure: CheckoutFailure;
+  rejectionFailure: CheckoutFailure;
+};
 
 export type Checkout = {
   purchasePlan: RetryableAction<[planId: PlanId]>;
@@ -54,29 +60,36 @@ export function useCheckout(): Checkout {
     setFailure(null);
   }
 
-  const purchasePlan = useRetryableAction(async (planId: PlanId) => {
+  async function runStoreRequest(
+    requestStatus: () => Promise<BillingStatus>,
+    outcomes: RequestOutcomes,
+  ): Promise<void> {
     clearFailure();
     try {
-      const status = await billingService.purchase(planId);
+      const status = await requestStatus();
       await cacheBillingStatus(runtime, status);
-      if (status.premium) reportSuccess(t('premium.purchased'));
-      else reportFailure('purchasePending');
+      if (status.premium) reportSuccess(outcomes.successMessage);
+      else reportFailure(outcomes.noPremiumFailure);
     } catch (error) {
-      reportRejection(error, 'purchaseFailed');
+      reportRejection(error, outcomes.rejectionFailure);
     }
-  });
+  }
 
-  const restorePurchases = useRetryableAction(async () => {
-    clearFailure();
-    try {
-      const status = await billingService.restore();
-      await cacheBillingStatus(runtime, status);
-      if (status.premium) reportSuccess(t('premium.restored'));
-      else reportFailure('nothingToRestore');
-    } catch (error) {
-      reportRejection(error, 'restoreFailed');
-    }
-  });
+  const purchasePlan = useRetryableAction((planId: PlanId) =>
+    runStoreRequest(() => billingService.purchase(planId), {
+      successMessage: t('premium.purchased'),
+      noPremiumFailure: 'purchasePending',
+      rejectionFailure: 'purchaseFailed',
+    }),
+  );
+
+  const restorePurchases = useRetryableAction(() =>
+    runStoreRequest(() => billingService.restore(), {
+      successMessage: t('premium.restored'),
+      noPremiumFailure: 'nothingToRestore',
+      rejectionFailure: 'restoreFailed',
+    }),
+  );
 
   return { purchasePlan, restorePurchases, failure, clearFailure };
 }
